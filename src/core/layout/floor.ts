@@ -1,0 +1,43 @@
+import type { Bounds, UnitFields } from '../records';
+
+/** The fields of a unit that determine where an area can lie. */
+export type Floor = Pick<UnitFields, 'widthFt' | 'lengthFt' | 'gridFt' | 'doorSide'>;
+
+export interface PlacedArea {
+  id: string;
+  bounds: Bounds;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Distances in feet from a rectangle to each wall, as seen from the door looking in. */
+export interface WallDistances {
+  door: number;
+  back: number;
+  left: number;
+  right: number;
+}
+
+export function measureWallDistances(floor: Floor, { x, y, w, h }: Bounds): WallDistances {
+  const toMapRight = floor.widthFt - x - w;
+  const toMapBottom = floor.lengthFt - y - h;
+  switch (floor.doorSide) {
+    case 'bottom':
+      return { door: toMapBottom, back: y, left: x, right: toMapRight };
+    case 'top':
+      return { door: y, back: toMapBottom, left: toMapRight, right: x };
+    case 'left':
+      return { door: x, back: toMapRight, left: y, right: toMapBottom };
+    case 'right':
+      return { door: toMapRight, back: x, left: toMapBottom, right: y };
+  }
+}
+
+/** The share of the floor that `areas` cover, from 0 to 1. */
+export function getFloorCoverage(floor: Floor, areas: readonly PlacedArea[]): number {
+  const coveredSquareFt = areas.reduce((sum, { bounds }) => sum + bounds.w * bounds.h, 0);
+  return Math.min(1, coveredSquareFt / (floor.widthFt * floor.lengthFt));
+}
