@@ -1,0 +1,30 @@
+import type { KeyValueStorage } from '@/db/keyValueStorage';
+import { openPersistedStore, type PersistedStore } from '@/services/device/persistedStore';
+
+/** Settings of this device. They apply to every account and are never synced. */
+export interface Preferences {
+  measurementSystem: 'imperial' | 'metric';
+  hasCompletedWelcome: boolean;
+  /** Null until the user has chosen a label sheet. */
+  labelSheetFormatId: string | null;
+  /** Moves printed labels to the right (x) and down (y). */
+  printerOffsetMm: { x: number; y: number };
+}
+
+export type PreferenceStore = PersistedStore<Preferences>;
+
+/** ISO 3166 codes of the regions where storage units are let by the foot. */
+const IMPERIAL_REGION_CODES = new Set(['US', 'CA', 'GB', 'LR', 'MM']);
+
+export function openPreferenceStore(
+  storage: KeyValueStorage,
+  regionCode: string | null,
+): Promise<PreferenceStore> {
+  const isImperialRegion = regionCode === null || IMPERIAL_REGION_CODES.has(regionCode);
+  return openPersistedStore<Preferences>(storage, 'preferences', {
+    measurementSystem: isImperialRegion ? 'imperial' : 'metric',
+    hasCompletedWelcome: false,
+    labelSheetFormatId: null,
+    printerOffsetMm: { x: 0, y: 0 },
+  });
+}
