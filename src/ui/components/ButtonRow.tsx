@@ -1,0 +1,22 @@
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/ui/theme';
+
+const MIN_CELL_WIDTH = 104;
+
+/** Gives its children equal widths, and stacks them when large text leaves too little width. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = [styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }];
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  cell: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { Pressable, View, type AccessibilityProps, type ViewProps } from 'react-native';
+
+import { createThemedStyles, MIN_TOUCH_TARGET, PRESSED_OPACITY, radii, spacing } from '@/ui/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+
+interface ChipProps extends AccessibilityProps {
+  label: string;
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+  tone?: 'neutral' | 'danger';
+  /** When defined, the chip is one of several choices and has the `radio` role. */
+  isSelected?: boolean;
+  /** When undefined, the chip is a static badge. */
+  onPress?: () => void;
+}
+
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  tone = 'neutral',
+  isSelected,
+  onPress,
+  ...accessibilityProps
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const toneColor = tone === 'danger' ? 'danger' : 'textPrimary';
+  const color = isSelected ? 'onPrimary' : toneColor;
+  const badge = (
+    <View
+      style={[
+        styles.badge,
+        onPress && styles.pressableBadge,
+        styles[tone],
+        isSelected && styles.selected,
+      ]}
+    >
+      {icon && <Icon icon={icon} size={16} color={color} />}
+      <AppText variant="caption" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
+    </View>
+  );
+
+  if (!onPress) return badge;
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      {...accessibilityProps}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
+    >
+      {badge}
+    </Pressable>
+  );
+}
+
+/** Lays chips out in lines that wrap. */
+export function ChipGroup({ style, ...viewProps }: ViewProps): ReactElement {
+  return <View {...viewProps} style={[useStyles().group, style]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY },
+  badge: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginVertical: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.pill,
+  },
+  pressableBadge: { paddingVertical: spacing.sm },
+  neutral: { backgroundColor: colors.surface, borderColor: colors.border },
+  danger: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,22 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TabBar } from './TabBar';
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}
+
+/** Removes the bottom inset, which the tab bar already covers. */
+function TabScreenLayout({ children }: PropsWithChildren): ReactElement {
+  const windowInsets = useSafeAreaInsets();
+  const insets = useMemo(() => ({ ...windowInsets, bottom: 0 }), [windowInsets]);
+  return <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;
+}
