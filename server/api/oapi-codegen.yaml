@@ -1,0 +1,13 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  prefer-skip-optional-pointer-on-container-types: true
+  # A WebSocket upgrade needs the connection, which strict handlers do not receive.
+  exclude-operation-ids: [subscribeToUpdates]

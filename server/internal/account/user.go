@@ -1,0 +1,74 @@
+// Package account manages users, their plans and their settings.
+package account
+
+import (
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"stowmap/server/internal/apperror"
+	"stowmap/server/internal/plan"
+)
+
+// User is a row of the users table.
+type User struct {
+	ID             uuid.UUID
+	Email          string
+	Plan           plan.Plan
+	HistoryEnabled bool
+	// Version is the last version assigned to a record in the user's units.
+	Version   int64
+	CreatedAt time.Time
+}
+
+// LockUsers locks the rows of the given users until tx ends and returns those that exist. Locking
+// in id order prevents deadlocks, and the lock strength lets foreign key checks proceed.
+func LockUsers(tx *gorm.DB, ids ...uuid.UUID) (map[uuid.UUID]*User, error) {
+	var users []*User
+	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id IN ?", ids).Order("id").Find(&users).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock users %v: %w", ids, err)
+	}
+	usersByID := make(map[uuid.UUID]*User, len(users))
+	for _, user := range users {
+		usersByID[user.ID] = user
+	}
+	return usersByID, nil
+}
+
+// FindUserByID returns an apperror.NotFound error if the user does not exist.
+func FindUserByID(db *gorm.DB, id uuid.UUID) (User, error) {
+	return takeUser(db.Where("id = ?", id))
+}
+
+// FindUserByEmail returns an apperror.NotFound error if no user has the normalized address.
+func FindUserByEmail(db *gorm.DB, email string) (User, error) {
+	return takeUser(db.Where("email = ?", email))
+}
+
+// FindOrCreateUser returns the user with the normalized address, creating a Free one if needed.
+func FindOrCreateUser(db *gorm.DB, email string, now time.Time) (User, error) {
+	user := User{ID: uuid.New(), Email: email, Plan: plan.Free, CreatedAt: now}
+	if err := db.Clauses(clause.OnConflict{DoNothing: true}).Create(&user).Error; err != nil {
+		return User{}, fmt.Errorf("create user: %w", err)
+	}
+	return FindUserByEmail(db, email)
+}
+
+func takeUser(query *gorm.DB) (User, error) {
+	var user User
+	err := query.Take(&user).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return User{}, errUserNotFound
+	}
+	if err != nil {
+		return User{}, fmt.Errorf("find user: %w", err)
+	}
+	return user, nil
+}
+
+var errUserNotFound = apperror.Errorf(apperror.NotFound, "user does not exist")
