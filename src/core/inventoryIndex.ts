@@ -1,0 +1,174 @@
+import type { Inventory, Totals } from './inventory';
+import { compareKeys, createSortKey } from './naturalOrder';
+import { getRecordName } from './recordFields';
+import type {
+  ChildRecord,
+  InventoryRecord,
+  RecordLocation,
+  RecordOfType,
+  RecordType,
+} from './records';
+import { addRecordToTotals, addTotals, createEmptyTotals } from './totals';
+
+/** The parent id under which units are indexed. */
+const ROOT_ID = '';
+const EMPTY_TOTALS = createEmptyTotals();
+const EMPTY_LIST: readonly never[] = [];
+
+/** The children of one record, with caches that are filled on first read. */
+interface Branch {
+  children: Set<InventoryRecord>;
+  sortedChildren: Partial<Record<RecordType, InventoryRecord[]>>;
+  totals: Totals | undefined;
+}
+
+function getParentId(record: InventoryRecord): string {
+  return record.type === 'unit' ? ROOT_ID : record.parentId;
+}
+
+const sortKeys = new WeakMap<InventoryRecord, string>();
+
+/** Equal names fall back to the creation time and the id, so every device shows one order. */
+function getSortKey(record: InventoryRecord): string {
+  let key = sortKeys.get(record);
+  if (key === undefined) {
+    key = `${createSortKey(getRecordName(record))}\0${record.createdAt}${record.id}`;
+    sortKeys.set(record, key);
+  }
+  return key;
+}
+
+/** The in-memory record tree. A child may be added before its parent. */
+export class InventoryIndex {
+  private readonly records = new Map<string, InventoryRecord>();
+  private readonly branches = new Map<string, Branch>();
+
+  setRecord(record: InventoryRecord): void {
+    this.removeRecord(record.id);
+    this.records.set(record.id, record);
+
+    const parentId = getParentId(record);
+    let branch = this.branches.get(parentId);
+    if (!branch) {
+      branch = { children: new Set(), sortedChildren: {}, totals: EMPTY_TOTALS };
+      this.branches.set(parentId, branch);
+    }
+    branch.children.add(record);
+    this.invalidateCaches(branch, record);
+  }
+
+  removeRecord(id: string): void {
+    const record = this.records.get(id);
+    const branch = record && this.branches.get(getParentId(record));
+    if (!record || !branch) return;
+    this.records.delete(id);
+    branch.children.delete(record);
+    this.invalidateCaches(branch, record);
+  }
+
+  /** Returns a new object whose functions read the index's current state. */
+  createView(): Inventory {
+    return {
+      getRecord: (id) => this.getVisibleRecord(id),
+      getRecordOfType: (type, id) => {
+        const record = this.getVisibleRecord(id);
+        return record && hasType(record, type) ? record : undefined;
+      },
+      getLocation: (id) => this.getLocation(id),
+      getTotals: (id) => this.getTotals(id),
+      listUnits: () => this.listChildren(ROOT_ID, 'unit'),
+      listChildren: (parentId, type) =>
+        this.getVisibleRecord(parentId) ? this.listChildren(parentId, type) : EMPTY_LIST,
+      listDescendants: (id) =>
+        this.getVisibleRecord(id) ? (this.collectDescendants(id, []) as ChildRecord[]) : [],
+      listRecords: (type) =>
+        this.collectDescendants(ROOT_ID, []).filter((record) => hasType(record, type)),
+      getStoredRecord: (id) => this.records.get(id),
+      listStoredChildren: (parentId) =>
+        Array.from(this.branches.get(parentId)?.children ?? []) as ChildRecord[],
+      listStoredRecords: () => Array.from(this.records.values()),
+    };
+  }
+
+  private invalidateCaches(branch: Branch, changedChild: InventoryRecord): void {
+    branch.sortedChildren[changedChild.type] = undefined;
+    if (branch.totals) this.invalidateTotals(getParentId(changedChild));
+  }
+
+  /** A branch without cached totals has no ancestor whose cached totals depend on it. */
+  private invalidateTotals(id: string): void {
+    const branch = this.branches.get(id);
+    if (!branch?.totals) return;
+    branch.totals = undefined;
+    const record = this.records.get(id);
+    if (record) this.invalidateTotals(getParentId(record));
+  }
+
+  private getVisibleRecord(id: string): InventoryRecord | undefined {
+    const record = this.records.get(id);
+    if (!record || record.deleted) return undefined;
+    return record.type === 'unit' || this.getVisibleRecord(record.parentId) ? record : undefined;
+  }
+
+  private getLocation(id: string): RecordLocation | undefined {
+    const record = this.records.get(id);
+    if (!record || record.deleted) return undefined;
+    if (record.type === 'unit') return { unit: record };
+
+    const location = this.getLocation(record.parentId);
+    if (location && record.type === 'area') location.area = record;
+    if (location && record.type === 'container') location.container = record;
+    return location;
+  }
+
+  private getTotals(id: string): Totals {
+    const branch = this.branches.get(id);
+    if (!branch) return EMPTY_TOTALS;
+    if (branch.totals) return branch.totals;
+
+    const totals = createEmptyTotals();
+    branch.children.forEach((child) => {
+      if (child.deleted) return;
+      addRecordToTotals(totals, child);
+      if (this.branches.has(child.id)) addTotals(totals, this.getTotals(child.id));
+    });
+    branch.totals = totals;
+    return totals;
+  }
+
+  private listChildren<Type extends RecordType>(
+    parentId: string,
+    type: Type,
+  ): readonly RecordOfType<Type>[] {
+    const branch = this.branches.get(parentId);
+    if (!branch) return EMPTY_LIST;
+    branch.sortedChildren[type] ??= Array.from(branch.children)
+      .filter((child) => child.type === type && !child.deleted)
+      .map((child) => ({ child, key: getSortKey(child) }))
+      .sort((left, right) => compareKeys(left.key, right.key))
+      .map(({ child }) => child);
+    return branch.sortedChildren[type] as RecordOfType<Type>[];
+  }
+
+  private collectDescendants(id: string, descendants: InventoryRecord[]): InventoryRecord[] {
+    this.branches.get(id)?.children.forEach((child) => {
+      if (child.deleted) return;
+      descendants.push(child);
+      this.collectDescendants(child.id, descendants);
+    });
+    return descendants;
+  }
+}
+
+function hasType<Type extends RecordType>(
+  record: InventoryRecord,
+  type: Type,
+): record is RecordOfType<Type> {
+  return record.type === type;
+}
+
+export function buildInventory(records: readonly InventoryRecord[]): Inventory {
+  const index = new InventoryIndex();
+  for (const record of records) index.setRecord(record);
+  return index.createView();
+}
