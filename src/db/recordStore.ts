@@ -1,0 +1,129 @@
+import type { Inventory } from '@/core/inventory';
+import { InventoryIndex } from '@/core/inventoryIndex';
+
+import type { StoreDocument } from './documents';
+import { StorageError, type KeyValueStorage } from './keyValueStorage';
+import { isUnsynced, resolveRecord, type RecordEntry } from './recordEntry';
+import { getBucketIndex, readStoredData, writeStoredData, type StoredData } from './storageFormat';
+import { Transaction, type StoreReader } from './transaction';
+
+/** `changedIds` names the entries that were written, not the descendants that they hide or move. */
+export type CommitListener = (changedIds: readonly string[]) => void;
+
+/** One account's records and documents, held in memory and written through to storage. */
+export class RecordStore implements StoreReader {
+  private readonly storage: KeyValueStorage;
+  private readonly data: StoredData;
+  private readonly syncedEntries = new Map<string, RecordEntry>();
+  private readonly unsyncedEntries = new Map<string, RecordEntry>();
+  private readonly index = new InventoryIndex();
+  private readonly listeners = new Set<CommitListener>();
+  private inventory = this.index.createView();
+  private lastCommit: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
+
+  /** Rejects with a `StorageError` and leaves the storage untouched if it cannot be read. */
+  static async open(storage: KeyValueStorage): Promise<RecordStore> {
+    return new RecordStore(storage, await readStoredData(storage));
+  }
+
+  private constructor(storage: KeyValueStorage, data: StoredData) {
+    this.storage = storage;
+    this.data = data;
+    data.buckets.forEach((bucket) => bucket.forEach((entry) => this.addEntry(entry)));
+  }
+
+  /** Returns a new object after each commit that wrote an entry. */
+  readonly getInventory = (): Inventory => this.inventory;
+
+  readonly subscribe = (listener: CommitListener): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  getEntry(id: string): RecordEntry | undefined {
+    return this.syncedEntries.get(id) ?? this.unsyncedEntries.get(id);
+  }
+
+  listEntries(): RecordEntry[] {
+    return Array.from(this.data.buckets.values()).flat();
+  }
+
+  /** Entries with a change that the server has not acknowledged, or with an open conflict. */
+  listUnsyncedEntries(): RecordEntry[] {
+    return Array.from(this.unsyncedEntries.values());
+  }
+
+  getDocument<Value>({ key, defaultValue }: StoreDocument<Value>): Value {
+    return this.data.documents.has(key) ? (this.data.documents.get(key) as Value) : defaultValue;
+  }
+
+  /**
+   * Runs `update` after all earlier commits and stores its writes atomically. Readers see them
+   * only once they are durable. `update` must not await another commit of this store.
+   */
+  commit<Result>(update: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
+    if (this.isClosed) {
+      return Promise.reject(new StorageError('write_failed', 'commit on a closed RecordStore'));
+    }
+    const result = this.lastCommit.then(async () => {
+      const transaction = new Transaction(this);
+      const value = await update(transaction);
+      await this.persistTransaction(transaction);
+      return value;
+    });
+    // The caller receives the rejection; the queue only needs to know that the commit ended.
+    this.lastCommit = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Waits for queued commits and refuses later ones, so that the storage can be opened again. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.lastCommit;
+  }
+
+  private async persistTransaction({ entryWrites, documentWrites }: Transaction): Promise<void> {
+    if (entryWrites.size === 0 && documentWrites.size === 0) return;
+    const buckets = this.buildChangedBuckets(entryWrites);
+    await writeStoredData(this.storage, { buckets, documents: documentWrites });
+
+    buckets.forEach((bucket, bucketIndex) => this.data.buckets.set(bucketIndex, bucket));
+    documentWrites.forEach((value, key) => this.data.documents.set(key, value));
+    entryWrites.forEach((entry, id) => {
+      this.removeEntry(id);
+      if (entry) this.addEntry(entry);
+    });
+    if (entryWrites.size > 0) this.inventory = this.index.createView();
+
+    const changedIds = Array.from(entryWrites.keys());
+    this.listeners.forEach((listener) => listener(changedIds));
+  }
+
+  private buildChangedBuckets(entryWrites: Transaction['entryWrites']): StoredData['buckets'] {
+    const buckets: StoredData['buckets'] = new Map();
+    entryWrites.forEach((entry, id) => {
+      const bucketIndex = getBucketIndex(id);
+      let bucket = buckets.get(bucketIndex);
+      if (!bucket) {
+        const storedEntries = this.data.buckets.get(bucketIndex) ?? [];
+        bucket = storedEntries.filter((storedEntry) => !entryWrites.has(storedEntry.id));
+        buckets.set(bucketIndex, bucket);
+      }
+      if (entry) bucket.push(entry);
+    });
+    return buckets;
+  }
+
+  private addEntry(entry: RecordEntry): void {
+    (isUnsynced(entry) ? this.unsyncedEntries : this.syncedEntries).set(entry.id, entry);
+    const record = resolveRecord(entry);
+    if (record) this.index.setRecord(record);
+  }
+
+  private removeEntry(id: string): void {
+    if (this.syncedEntries.delete(id) || this.unsyncedEntries.delete(id)) {
+      this.index.removeRecord(id);
+    }
+  }
+}
