@@ -1,0 +1,26 @@
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import type { RecordStore } from '@/db/recordStore';
+import type { Repositories } from '@/repositories/repositories';
+
+interface InventoryContextValue {
+  store: RecordStore;
+  repositories: Repositories;
+}
+
+const InventoryContext = createContext<InventoryContextValue | undefined>(undefined);
+
+export function InventoryProvider({
+  store,
+  repositories,
+  children,
+}: InventoryContextValue & { children: ReactNode }): ReactElement {
+  const value = useMemo(() => ({ store, repositories }), [store, repositories]);
+  return <InventoryContext value={value}>{children}</InventoryContext>;
+}
+
+export function useInventoryContext(): InventoryContextValue {
+  const value = useContext(InventoryContext);
+  if (!value) throw new Error('useInventoryContext requires an InventoryProvider ancestor');
+  return value;
+}
