@@ -1,0 +1,53 @@
+import UFuzzy from '@leeoniya/ufuzzy';
+
+const MIN_TYPO_WORD_LENGTH = 5;
+/** The shortest word that one deleted letter can produce. */
+const MIN_CORRECTION_LENGTH = MIN_TYPO_WORD_LENGTH - 1;
+const DIGITS = /\d+/;
+
+/** Allows one insertion, deletion, substitution or transposition after the first letter. */
+const typoMatcher = new UFuzzy({
+  intraMode: 1,
+  // The defaults accept Latin letters only. Words here are already split and normalized.
+  interSplit: ' ',
+  intraChars: '.',
+});
+
+/**
+ * The distinct words of the indexed text. Words are never removed: a correction that no record
+ * holds any more matches nothing.
+ */
+export class Vocabulary {
+  private readonly knownTokens = new Set<string>();
+  private readonly words: string[] = [];
+
+  addText(normalizedText: string): void {
+    for (const token of normalizedText.split(' ')) this.addToken(token);
+  }
+
+  /** Returns `word` and the indexed words that hold it with one typo. Numbers must be exact. */
+  listSpellings(word: string): string[] {
+    if (word.length < MIN_TYPO_WORD_LENGTH || DIGITS.test(word)) return [word];
+    const matchIndexes = typoMatcher.filter(this.words, word) ?? [];
+    const corrections = matchIndexes
+      .flatMap((index) => this.words[index] ?? [])
+      .sort((first, second) => first.length - second.length);
+
+    // Each spelling costs one scan, and "table" already finds "tablecloth".
+    const spellings = [word];
+    for (const correction of corrections) {
+      if (!spellings.some((spelling) => correction.includes(spelling))) spellings.push(correction);
+    }
+    return spellings;
+  }
+
+  private addToken(token: string): void {
+    if (token.length < MIN_CORRECTION_LENGTH || this.knownTokens.has(token)) return;
+    if (DIGITS.test(token)) {
+      for (const letters of token.split(DIGITS)) this.addToken(letters);
+      return;
+    }
+    this.knownTokens.add(token);
+    this.words.push(token);
+  }
+}
