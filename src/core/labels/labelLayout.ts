@@ -1,0 +1,75 @@
+import { POINTS_PER_MM } from '../paperSizes';
+import type { Container } from '../records';
+import { buildLabelUrl } from './labelLink';
+import type { SheetFormat } from './sheetFormats';
+import { fitText, getTextHeight, LINE_HEIGHT_EM, type FittedText } from './textFitting';
+
+export interface LabelTextLine {
+  text: string;
+  x: number;
+  baselineY: number;
+  fontSize: number;
+  fontWeight: 'bold' | 'normal';
+}
+
+/** Lengths are in points from the label's top left corner. */
+export interface LabelLayout {
+  /** Absent when the container's QR label is turned off. */
+  qrCode?: { url: string; x: number; y: number; size: number };
+  lines: LabelTextLine[];
+}
+
+/** Sheets of one format differ by up to 1.4 mm between makers. */
+const MIN_PADDING = 2 * POINTS_PER_MM;
+const PADDING_PER_HEIGHT = 0.09;
+const MAX_QR_SIZE_PER_WIDTH = 0.38;
+/** Four modules of a 33-module code. */
+const QUIET_ZONE_PER_QR_SIZE = 4 / 33;
+const BASELINE_OFFSET_EM = 0.95;
+
+function positionLines(
+  { lines, fontSize }: FittedText,
+  fontWeight: LabelTextLine['fontWeight'],
+  x: number,
+  topY: number,
+): LabelTextLine[] {
+  return lines.map((text, index) => {
+    const baselineY = topY + (index * LINE_HEIGHT_EM + BASELINE_OFFSET_EM) * fontSize;
+    return { text, x, baselineY, fontSize, fontWeight };
+  });
+}
+
+/** Puts the QR code on the left, and the Label ID above the container's name on the right. */
+export function layOutLabel(
+  container: Container,
+  { width, height }: SheetFormat['labelSize'],
+): LabelLayout {
+  const padding = Math.max(MIN_PADDING, height * PADDING_PER_HEIGHT);
+  const contentHeight = height - 2 * padding;
+  const qrSize = Math.min(contentHeight, width * MAX_QR_SIZE_PER_WIDTH);
+  const qrCode = container.qrEnabled
+    ? { url: buildLabelUrl(container.qrToken), x: padding, y: (height - qrSize) / 2, size: qrSize }
+    : undefined;
+
+  const textX = qrCode ? padding + qrSize * (1 + QUIET_ZONE_PER_QR_SIZE) : padding;
+  const textWidth = width - textX - padding;
+  const labelId = fitText(container.labelId, {
+    width: textWidth,
+    height: container.name.trim() === '' ? contentHeight : contentHeight * 0.55,
+    maxFontSize: contentHeight * 0.45,
+    wordBreakFontSize: contentHeight * 0.17,
+  });
+  const name = fitText(container.name, {
+    width: textWidth,
+    height: contentHeight - getTextHeight(labelId),
+    maxFontSize: Math.min(labelId.fontSize, textWidth * 0.1),
+    wordBreakFontSize: textWidth * 0.07,
+  });
+
+  const topY = (height - getTextHeight(labelId) - getTextHeight(name)) / 2;
+  const lines = [
+    ...positionLines(labelId, 'bold', textX, topY),
+    ...positionLines(name, 'normal', textX, topY + getTextHeight(labelId)),
+  ];
+  return { qrCode, lines };
+}
