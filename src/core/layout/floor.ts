@@ -21,6 +21,14 @@ export interface WallDistances {
   right: number;
 }
 
+const DOOR_WALL_RATIO = 0.4;
+const MAX_DOOR_WIDTH_FT = 16;
+
+export function getFloorBounds({ widthFt, lengthFt }: Floor): Bounds {
+  'worklet';
+  return { x: 0, y: 0, w: widthFt, h: lengthFt };
+}
+
 export function measureWallDistances(floor: Floor, { x, y, w, h }: Bounds): WallDistances {
   const toMapRight = floor.widthFt - x - w;
   const toMapBottom = floor.lengthFt - y - h;
@@ -40,4 +48,14 @@ export function measureWallDistances(floor: Floor, { x, y, w, h }: Bounds): Wall
 export function getFloorCoverage(floor: Floor, areas: readonly PlacedArea[]): number {
   const coveredSquareFt = areas.reduce((sum, { bounds }) => sum + bounds.w * bounds.h, 0);
   return Math.min(1, coveredSquareFt / (floor.widthFt * floor.lengthFt));
+}
+
+/** The door as a line of zero thickness in the middle of its wall. Its width is symbolic. */
+export function getDoorBounds({ widthFt, lengthFt, doorSide }: Floor): Bounds {
+  if (doorSide === 'top' || doorSide === 'bottom') {
+    const w = Math.min(widthFt * DOOR_WALL_RATIO, MAX_DOOR_WIDTH_FT);
+    return { x: (widthFt - w) / 2, y: doorSide === 'top' ? 0 : lengthFt, w, h: 0 };
+  }
+  const h = Math.min(lengthFt * DOOR_WALL_RATIO, MAX_DOOR_WIDTH_FT);
+  return { x: doorSide === 'left' ? 0 : widthFt, y: (lengthFt - h) / 2, w: 0, h };
 }

@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+
+import { findLayoutProblems } from '@/core/layoutRules';
+
+import { proposeLayoutRepair } from '../layoutRepair';
+import {
+  buildAreaAt,
+  buildFloor,
+  mergedLayoutArbitrary,
+  PROPERTY_OPTIONS,
+} from './layoutArbitraries';
+
+const floor = buildFloor();
+const NEWER = { createdAt: '2027-02-01T00:00:00.000Z' };
+
+test('proposes nothing for a valid layout', () => {
+  expect(proposeLayoutRepair(floor, [buildAreaAt(0, 0, 5, 5), buildAreaAt(5, 0, 5, 5)])).toEqual(
+    [],
+  );
+});
+
+test('moves the newer of two overlapping areas to the nearest free position', () => {
+  const newerArea = buildAreaAt(3, 0, 4, 4, NEWER);
+
+  expect(proposeLayoutRepair(floor, [newerArea, buildAreaAt(0, 0, 4, 4)])).toEqual([
+    { ...newerArea, bounds: { x: 4, y: 0, w: 4, h: 4 } },
+  ]);
+});
+
+test('moves an area from outside the unit to the nearest wall', () => {
+  const [area] = proposeLayoutRepair(floor, [buildAreaAt(12, 3, 4, 4)]);
+
+  expect(area.bounds).toEqual({ x: 6, y: 3, w: 4, h: 4 });
+});
+
+test('shrinks an area that fits nowhere at its size', () => {
+  const areas = [buildAreaAt(0, 0, 10, 7), buildAreaAt(0, 5, 4, 4, NEWER)];
+
+  expect(proposeLayoutRepair(floor, areas)[0].bounds).toEqual({ x: 0, y: 7, w: 3, h: 3 });
+});
+
+test('leaves an area in place when the floor is full', () => {
+  const areas = [buildAreaAt(0, 0, 10, 10), buildAreaAt(0, 0, 4, 4, NEWER)];
+
+  expect(proposeLayoutRepair(floor, areas)).toEqual([]);
+});
+
+test('makes any merged layout valid while floor is left', () => {
+  const hasRoom = ({ floor: { widthFt, lengthFt } }) => Math.min(widthFt, lengthFt) >= 8;
+  fc.assert(
+    fc.property(mergedLayoutArbitrary.filter(hasRoom), (layout) => {
+      const movedAreas = proposeLayoutRepair(layout.floor, layout.areas);
+
+      const areas = layout.areas.map((area) => movedAreas.find(({ id }) => id === area.id) ?? area);
+      expect(findLayoutProblems(layout.floor, areas)).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});

@@ -1,0 +1,56 @@
+import { hasMinimumArea } from '../layoutRules';
+import { compareKeys } from '../naturalOrder';
+import type { Area, Bounds } from '../records';
+import type { Floor } from './floor';
+import { findNearestFreeBounds, shrinkSide } from './freeFloor';
+import { isValidPlacement } from './placement';
+
+function shrinkLongerSide(bounds: Bounds, gridFt: number): Bounds {
+  return bounds.w >= bounds.h
+    ? { ...bounds, w: shrinkSide(bounds.w, gridFt) }
+    : { ...bounds, h: shrinkSide(bounds.h, gridFt) };
+}
+
+/** Keeps the size where the floor has room for it, and otherwise shrinks it step by step. */
+function findNearestValidBounds(
+  floor: Floor,
+  occupied: readonly Bounds[],
+  bounds: Bounds,
+): Bounds | undefined {
+  const w = Math.min(bounds.w, floor.widthFt);
+  const h = Math.min(bounds.h, floor.lengthFt);
+  const target = { ...bounds, w, h };
+  if (!hasMinimumArea(target)) {
+    return findNearestFreeBounds(floor, occupied, { ...bounds, w: 1, h: 1 });
+  }
+
+  const nearest = findNearestFreeBounds(floor, occupied, target);
+  const smaller = shrinkLongerSide(target, floor.gridFt);
+  if (nearest || (smaller.w === w && smaller.h === h)) return nearest;
+  return findNearestValidBounds(floor, occupied, smaller);
+}
+
+/**
+ * Returns new bounds for the areas that overlap or lie outside the unit, except those for which no
+ * floor is left. Of two overlapping areas the newer one moves, so every device proposes the same.
+ */
+export function proposeLayoutRepair(floor: Floor, areas: readonly Area[]): Area[] {
+  const oldestFirst = [...areas].sort((a, b) =>
+    compareKeys(a.createdAt + a.id, b.createdAt + b.id),
+  );
+  const validAreas: Area[] = [];
+  const invalidAreas: Area[] = [];
+  for (const area of oldestFirst) {
+    (isValidPlacement(floor, validAreas, area) ? validAreas : invalidAreas).push(area);
+  }
+
+  const occupied = validAreas.map(({ bounds }) => bounds);
+  const movedAreas: Area[] = [];
+  for (const area of invalidAreas) {
+    const bounds = findNearestValidBounds(floor, occupied, area.bounds);
+    if (!bounds) continue;
+    occupied.push(bounds);
+    movedAreas.push({ ...area, bounds });
+  }
+  return movedAreas;
+}
