@@ -1,10 +1,17 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePreferences } from '@/hooks/usePreferences';
+
+import { routes } from './routes';
 import { TabBar } from './TabBar';
 
 export function TabNavigator(): ReactElement {
+  const { hasCompletedWelcome } = usePreferences();
+  if (!hasCompletedWelcome) return <Redirect href={routes.welcome()} />;
+
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

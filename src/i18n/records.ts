@@ -1,0 +1,129 @@
+import type { Totals } from '@/core/inventory';
+import type { InventoryRecord, RecordLocation } from '@/core/records';
+
+import { formatCount, formatInteger } from './common';
+
+export const recordText = {
+  unnamedItem: 'Unnamed item',
+  photo: 'Photo',
+  unsorted: 'Unsorted',
+  empty: 'Empty',
+  quantity: (quantity: number) => `×${formatInteger(quantity)}`,
+  viewOnly: 'View only',
+  viewOnlyMessage:
+    'This unit is shared with you to view. Ask its owner if you need to make changes.',
+  missingTitle: 'This is no longer here',
+  missingMessage: 'It was deleted, or its unit is no longer shared with you.',
+  goBack: 'Go back',
+  noUnitTitle: 'Create a unit first',
+  noUnitMessage: 'Everything you add lives in a unit: a storage unit, garage, attic or closet.',
+  createUnit: 'Create a unit',
+  history: 'History',
+  notes: 'Notes',
+};
+
+export const locationText = {
+  where: 'Where',
+  elsewhere: 'Somewhere else…',
+  pickerTitle: 'Choose a location',
+  search: 'Search locations',
+  recent: 'Recent',
+  current: 'Current',
+  noMatchTitle: 'No location found',
+  noMatchMessage: 'Try an area’s name or a Label ID.',
+  noDestinationMessage:
+    'Things in a shared unit can only move within it. Select from one unit at a time.',
+  storedIn: (unitName: string) => `Stored in ${unitName}`,
+  notPlaced: 'Not on the map yet',
+  showOnMap: 'Show on map',
+  move: 'Move…',
+  moveTitle: (subject: string) => `Move ${subject}`,
+  moved: (subject: string, destination: string) => `Moved ${subject} to ${destination}`,
+};
+
+export const deleteText = {
+  title: (subject: string) => `Delete ${subject}?`,
+  contents: (contents: string) => `Inside: ${contents}.`,
+  keptIn: (destination: string) => `If you keep the contents, they move to ${destination}.`,
+  keptOneLevelUp: 'If you keep the contents, they move up a level.',
+  keepContents: 'Keep the contents',
+  deleteEverything: 'Delete everything',
+  deleted: (subject: string) => `Deleted ${subject}`,
+};
+
+export const selectionText = {
+  select: 'Select',
+  selectAll: 'Select all',
+  deselectAll: 'Deselect all',
+  selectedCount: (count: number) => `${formatInteger(count)} selected`,
+  move: 'Move',
+  tag: 'Tag',
+  printLabels: 'Labels',
+};
+
+export const tagText = {
+  tags: 'Tags',
+  placeholder: 'Add a tag',
+  addTyped: 'Add tag',
+  add: (tag: string) => `Add tag ${tag}`,
+  remove: (tag: string) => `Remove tag ${tag}`,
+  required: 'Type or choose a tag.',
+  sheetTitle: (subject: string) => `Tag ${subject}`,
+  apply: 'Apply tags',
+  tagged: (subject: string) => `Tagged ${subject}`,
+  filter: 'Filter by tag',
+  all: 'All',
+};
+
+export function getRecordName(record: InventoryRecord): string {
+  switch (record.type) {
+    case 'container':
+      return record.labelId;
+    case 'item':
+      return record.name || recordText.unnamedItem;
+    case 'photo':
+      return recordText.photo;
+    default:
+      return record.name;
+  }
+}
+
+/** Returns "Camping", "Unsorted" or "Unit 214 › Camping". The container is not included. */
+export function getLocationName(
+  { unit, area }: RecordLocation,
+  { includesUnit = false } = {},
+): string {
+  const areaName = area?.name ?? recordText.unsorted;
+  return includesUnit ? `${unit.name} › ${areaName}` : areaName;
+}
+
+/** Returns the innermost part of `location`: "B-14", "Camping" or "Unsorted". */
+export function getDestinationName(location: RecordLocation): string {
+  return location.container?.labelId ?? getLocationName(location);
+}
+
+type ContentCounts = Pick<Totals, 'areaCount' | 'containerCount' | 'itemCount'>;
+
+/** Returns "3 containers, 37 items", or "Empty" when every count is zero. */
+export function describeContents({ areaCount, containerCount, itemCount }: ContentCounts): string {
+  const parts = [
+    areaCount > 0 && formatCount(areaCount, 'area'),
+    containerCount > 0 && formatCount(containerCount, 'container'),
+    itemCount > 0 && formatCount(itemCount, 'item'),
+  ];
+  return parts.filter(Boolean).join(', ') || recordText.empty;
+}
+
+/** Names one record and counts several. */
+export function describeRecords(records: readonly InventoryRecord[]): string {
+  const [firstRecord] = records;
+  if (firstRecord && records.length === 1) return getRecordName(firstRecord);
+
+  const countType = (type: InventoryRecord['type']): number =>
+    records.filter((record) => record.type === type).length;
+  return describeContents({
+    areaCount: countType('area'),
+    containerCount: countType('container'),
+    itemCount: countType('item'),
+  });
+}

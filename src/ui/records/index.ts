@@ -1,0 +1,3 @@
+export * from './LabelId';
+export * from './LocationLine';
+export * from './PhotoThumbnail';
