@@ -1,0 +1,105 @@
+import { readCell } from './cellFormats';
+import { HEADER_PATTERNS, IMPORT_FIELDS, normalizeHeader, type ImportField } from './headers';
+import { parseQuantityCell } from './quantity';
+import { isStowmapExport } from './sourceFormats';
+import type { CsvTable } from './table';
+
+export interface CsvColumn {
+  index: number;
+  /** Empty when the column has no header. */
+  header: string;
+  /** The column's first values that are not blank. */
+  samples: string[];
+  field: ImportField | undefined;
+}
+
+export interface ColumnMatching {
+  columns: CsvColumn[];
+  /** Adds each unmatched cell to the item's notes as "Header: value". */
+  appendsUnmatchedColumns: boolean;
+}
+
+const SAMPLE_COUNT = 20;
+/** Fields that combine several columns. Any other field reads one column. */
+const COMBINING_FIELDS: readonly ImportField[] = ['location', 'tags', 'notes'];
+/** Headers that name the quantity only above whole numbers. */
+const POSSIBLE_QUANTITY_HEADER = /^(?:amount|amt|pieces|pcs|units|(?:in|current)?stock|onhand)$/;
+const UNIT_OF_MEASURE =
+  /^(?:pc|pce|piece|ea|each|unit|item|count|ct|stk|stück|pk|pkg|pack|packet|package|box|boxe|bag|bottle|can|jar|tin|case|carton|roll|set|pair|dozen|sheet|tube|g|gram|kg|lb|pound|oz|ounce|ml|l|liter|litre|gal|gallon|m|cm|meter|metre|ft|feet|yard)s?\.?$/i;
+const IDENTIFIER = /^#?\d+\.?$/;
+
+/** Leaves out columns that have neither a header nor a value. */
+function listColumns({ header, rows }: CsvTable): CsvColumn[] {
+  const columnCount =
+    header?.cells.length ?? rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
+  const columns = Array.from({ length: columnCount }, (_, index): CsvColumn => {
+    const samples: string[] = [];
+    for (const row of rows) {
+      const text = readCell(row.cells[index]);
+      if (text !== '') samples.push(text);
+      if (samples.length === SAMPLE_COUNT) break;
+    }
+    return { index, header: readCell(header?.cells[index]), samples, field: undefined };
+  });
+  return columns.filter((column) => column.header !== '' || column.samples.length > 0);
+}
+
+/** False when the values show that the header means something other than `field`. */
+function hasPlausibleValues(field: ImportField, { samples }: CsvColumn): boolean {
+  if (field === 'name') return !samples.every((sample) => IDENTIFIER.test(sample));
+  return samples.length > 0;
+}
+
+function isUnitOfMeasureColumn({ header, samples }: CsvColumn): boolean {
+  return normalizeHeader(header) === 'unit' && samples.some((text) => UNIT_OF_MEASURE.test(text));
+}
+
+function isImplicitQuantityColumn({ header, samples }: CsvColumn): boolean {
+  const wholeNumbers = samples.filter((text) => typeof parseQuantityCell(text) === 'number');
+  return (
+    POSSIBLE_QUANTITY_HEADER.test(normalizeHeader(header)) &&
+    wholeNumbers.length > samples.length / 2
+  );
+}
+
+function findFieldColumns(field: ImportField, columns: readonly CsvColumn[]): CsvColumn[] {
+  const matchesByKind = HEADER_PATTERNS[field]
+    .map((pattern) => columns.filter((column) => pattern.test(normalizeHeader(column.header))))
+    .filter((matches) => matches.length > 0);
+  if (field === 'quantity') matchesByKind.push(columns.filter(isImplicitQuantityColumn));
+
+  const matches =
+    matchesByKind.find((kind) => kind.some((column) => hasPlausibleValues(field, column))) ??
+    matchesByKind[0] ??
+    [];
+  return COMBINING_FIELDS.includes(field) ? matches : matches.slice(0, 1);
+}
+
+/** Matches each column of `table` to the field that its header and values suggest. */
+export function guessMatching(table: CsvTable): ColumnMatching {
+  const columns = listColumns(table);
+  const candidates = isStowmapExport(table)
+    ? columns
+    : columns.filter((column) => !isUnitOfMeasureColumn(column));
+
+  for (const field of IMPORT_FIELDS) {
+    // Beside a room, "Location" may be the building or the shelf, so the user decides.
+    if (field === 'location' && columns.some((column) => column.field === 'area')) continue;
+    const unmatchedColumns = candidates.filter((column) => column.field === undefined);
+    for (const column of findFieldColumns(field, unmatchedColumns)) column.field = field;
+  }
+  return { columns, appendsUnmatchedColumns: false };
+}
+
+/** Matches one column to `field`, and releases another column that held a one-column field. */
+export function assignField(
+  columns: readonly CsvColumn[],
+  columnIndex: number,
+  field: ImportField | undefined,
+): CsvColumn[] {
+  const isExclusive = field !== undefined && !COMBINING_FIELDS.includes(field);
+  return columns.map((column) => {
+    if (column.index === columnIndex) return { ...column, field };
+    return isExclusive && column.field === field ? { ...column, field: undefined } : column;
+  });
+}

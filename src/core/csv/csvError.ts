@@ -1,0 +1,13 @@
+import { CodedError } from '../errors';
+
+/** A reason to refuse a whole file. Problems that affect one row are a `RejectionReason`. */
+export type CsvProblem =
+  | { code: 'empty' | 'too_large' | 'too_many_rows' | 'workbook' | 'not_text' }
+  | { code: 'unclosed_quote' | 'row_too_long'; lineNumber: number };
+
+export class CsvError extends CodedError<CsvProblem['code']> {
+  constructor(readonly problem: CsvProblem) {
+    const position = 'lineNumber' in problem ? ` at line ${problem.lineNumber}` : '';
+    super(problem.code, `Cannot read CSV file: ${problem.code}${position}`);
+  }
+}

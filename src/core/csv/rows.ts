@@ -1,0 +1,80 @@
+import Papa from 'papaparse';
+
+import type { ReportProgress } from '../progress';
+import { CsvError } from './csvError';
+
+export interface CsvRow {
+  /** The line of the file on which the row starts, counted from 1. */
+  lineNumber: number;
+  cells: string[];
+}
+
+type ParsedChunk = Papa.ParseResult<string[]>;
+
+/** Several times the length of a row whose fields are all at their limits. */
+const CHUNK_LENGTH = 256 * 1024;
+
+function hasText(cell: string): boolean {
+  return cell.trim() !== '';
+}
+
+function countLineBreaks(cells: readonly string[]): number {
+  return cells.reduce(
+    (count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count),
+    0,
+  );
+}
+
+/** Parses one chunk at a time, and resumes when `handleChunk` resolves. */
+function parseInChunks(
+  text: string,
+  delimiter: string,
+  handleChunk: (chunk: ParsedChunk) => Promise<void>,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk: (chunk: ParsedChunk, parser: Papa.Parser) => {
+        parser.pause();
+        handleChunk(chunk)
+          .then(() => parser.resume())
+          .catch(reject);
+      },
+      complete: () => resolve(),
+    });
+  });
+}
+
+/**
+ * Returns the rows of `text` that are not blank. Lines end with a line feed. Blank rows are dropped
+ * here and not by papaparse, because they count toward line numbers.
+ */
+export async function readRows(
+  text: string,
+  { delimiter, maxRowCount }: { delimiter: string; maxRowCount: number },
+  reportProgress: ReportProgress,
+): Promise<CsvRow[]> {
+  const rows: CsvRow[] = [];
+  let lineNumber = 1;
+
+  await parseInChunks(text, delimiter, async ({ data, errors, meta }) => {
+    if (data.length === 0) throw new CsvError({ code: 'row_too_long', lineNumber });
+    const malformedIndexes = new Set(errors.map((error) => error.row));
+
+    data.forEach((cells, index) => {
+      const lineBreakCount = countLineBreaks(cells);
+      // A stray quote that runs past the end of its line has merged other rows into this one.
+      if (lineBreakCount > 0 && malformedIndexes.has(index)) {
+        throw new CsvError({ code: 'unclosed_quote', lineNumber });
+      }
+      if (cells.some(hasText)) rows.push({ lineNumber, cells });
+      lineNumber += lineBreakCount + 1;
+    });
+
+    if (rows.length > maxRowCount) throw new CsvError({ code: 'too_many_rows' });
+    await reportProgress(meta.cursor / text.length);
+  });
+  return rows;
+}
