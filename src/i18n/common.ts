@@ -1,13 +1,4 @@
-const integerFormat = new Intl.NumberFormat('en-US');
-
-export function formatInteger(value: number): string {
-  return integerFormat.format(value);
-}
-
-/** Formats `count` with its noun: "1 item", "1,200 items". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
-}
+export { formatCount, formatNumber as formatInteger } from './counts';
 
 export const commonText = {
   back: 'Back',

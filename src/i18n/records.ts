@@ -1,14 +1,16 @@
 import type { Totals } from '@/core/inventory';
+import { getRecordName } from '@/core/recordFields';
 import type { InventoryRecord, RecordLocation } from '@/core/records';
+import { countRecords } from '@/core/totals';
 
-import { formatCount, formatInteger } from './common';
+import { formatCount, formatNumber } from './counts';
 
 export const recordText = {
   unnamedItem: 'Unnamed item',
-  photo: 'Photo',
+  photo: 'photo',
   unsorted: 'Unsorted',
   empty: 'Empty',
-  quantity: (quantity: number) => `×${formatInteger(quantity)}`,
+  quantity: (quantity: number) => `×${formatNumber(quantity)}`,
   viewOnly: 'View only',
   viewOnlyMessage:
     'This unit is shared with you to view. Ask its owner if you need to make changes.',
@@ -28,7 +30,6 @@ export const locationText = {
   pickerTitle: 'Choose a location',
   search: 'Search locations',
   recent: 'Recent',
-  current: 'Current',
   noMatchTitle: 'No location found',
   noMatchMessage: 'Try an area’s name or a Label ID.',
   noDestinationMessage:
@@ -37,6 +38,8 @@ export const locationText = {
   notPlaced: 'Not on the map yet',
   showOnMap: 'Show on map',
   move: 'Move…',
+  moveSubject: (name: string, quantity?: number) =>
+    quantity === undefined ? name : `${formatNumber(quantity)} × ${name}`,
   moveTitle: (subject: string) => `Move ${subject}`,
   moved: (subject: string, destination: string) => `Moved ${subject} to ${destination}`,
 };
@@ -54,8 +57,7 @@ export const deleteText = {
 export const selectionText = {
   select: 'Select',
   selectAll: 'Select all',
-  deselectAll: 'Deselect all',
-  selectedCount: (count: number) => `${formatInteger(count)} selected`,
+  selectedCount: (count: number) => `${formatNumber(count)} selected`,
   move: 'Move',
   tag: 'Tag',
   printLabels: 'Labels',
@@ -72,20 +74,15 @@ export const tagText = {
   apply: 'Apply tags',
   tagged: (subject: string) => `Tagged ${subject}`,
   filter: 'Filter by tag',
-  all: 'All',
+  all: 'All tags',
+  more: 'More tags',
 };
 
-export function getRecordName(record: InventoryRecord): string {
-  switch (record.type) {
-    case 'container':
-      return record.labelId;
-    case 'item':
-      return record.name || recordText.unnamedItem;
-    case 'photo':
-      return recordText.photo;
-    default:
-      return record.name;
-  }
+/** Like `getRecordName`, with a placeholder for a photo and for an item without a name. */
+export function getDisplayName(record: InventoryRecord): string {
+  return record.type === 'photo'
+    ? recordText.photo
+    : getRecordName(record) || recordText.unnamedItem;
 }
 
 /** Returns "Camping", "Unsorted" or "Unit 214 › Camping". The container is not included. */
@@ -117,13 +114,6 @@ export function describeContents({ areaCount, containerCount, itemCount }: Conte
 /** Names one record and counts several. */
 export function describeRecords(records: readonly InventoryRecord[]): string {
   const [firstRecord] = records;
-  if (firstRecord && records.length === 1) return getRecordName(firstRecord);
-
-  const countType = (type: InventoryRecord['type']): number =>
-    records.filter((record) => record.type === type).length;
-  return describeContents({
-    areaCount: countType('area'),
-    containerCount: countType('container'),
-    itemCount: countType('item'),
-  });
+  if (firstRecord && records.length === 1) return getDisplayName(firstRecord);
+  return describeContents(countRecords(records));
 }

@@ -6,11 +6,13 @@ import { createThemedStyles, MIN_TOUCH_TARGET, PRESSED_OPACITY, radii, spacing }
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 
+const CONTENT_COLORS = { neutral: 'textPrimary', strong: 'onPrimary', danger: 'danger' } as const;
+
 interface ChipProps extends AccessibilityProps {
   label: string;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
-  tone?: 'neutral' | 'danger';
+  tone?: keyof typeof CONTENT_COLORS;
   /** When defined, the chip is one of several choices and has the `radio` role. */
   isSelected?: boolean;
   /** When undefined, the chip is a static badge. */
@@ -27,17 +29,10 @@ export function Chip({
   ...accessibilityProps
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const toneColor = tone === 'danger' ? 'danger' : 'textPrimary';
-  const color = isSelected ? 'onPrimary' : toneColor;
+  const displayedTone = isSelected ? 'strong' : tone;
+  const color = CONTENT_COLORS[displayedTone];
   const badge = (
-    <View
-      style={[
-        styles.badge,
-        onPress && styles.pressableBadge,
-        styles[tone],
-        isSelected && styles.selected,
-      ]}
-    >
+    <View style={[styles.badge, onPress && styles.pressableBadge, styles[displayedTone]]}>
       {icon && <Icon icon={icon} size={16} color={color} />}
       <AppText variant="caption" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -84,6 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
   pressableBadge: { paddingVertical: spacing.sm },
   neutral: { backgroundColor: colors.surface, borderColor: colors.border },
   danger: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
-  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  strong: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
 }));

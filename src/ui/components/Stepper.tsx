@@ -3,7 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { commonText, formatInteger } from '@/i18n/common';
+import { commonText } from '@/i18n/common';
+import { formatNumber } from '@/i18n/counts';
 import { createThemedStyles, radii } from '@/ui/theme';
 
 import { AppText } from './AppText';
@@ -26,7 +27,7 @@ export function Stepper({
   min,
   max,
   step = 1,
-  formatValue = formatInteger,
+  formatValue = formatNumber,
   onChange,
 }: StepperProps): ReactElement {
   const styles = useStyles();

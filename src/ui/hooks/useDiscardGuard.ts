@@ -7,15 +7,23 @@ import { commonText } from '@/i18n/common';
 import { goBack } from '@/ui/navigation/goBack';
 
 interface DiscardGuard {
-  /** Leaves the screen after a save. `navigate` defaults to going back. */
-  closeWithoutAsking: (navigate?: () => void) => void;
+  /**
+   * Closes the screen after a save, by going back unless `navigate` is given. Resolves once the
+   * screen has unmounted, so a save action that awaits it cannot run a second time.
+   */
+  closeWithoutAsking: (navigate?: () => void) => Promise<void>;
+}
+
+interface PendingExit {
+  navigate: () => void;
+  resolve: () => void;
 }
 
 /** While `isDirty`, asks before Cancel, a dismiss gesture or Android's Back closes the screen. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const { dialogs } = useServices();
-  const [pendingExit, setPendingExit] = useState<{ navigate: () => void }>();
+  const [pendingExit, setPendingExit] = useState<PendingExit>();
 
   usePreventRemove(isDirty && !pendingExit, async ({ data }) => {
     const shouldDiscard = await dialogs.confirm({
@@ -31,11 +39,14 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   // The effect runs after the guard is lifted, and never for a screen that has already closed.
   useEffect(() => {
     pendingExit?.navigate();
+    return pendingExit?.resolve;
   }, [pendingExit]);
 
-  const closeWithoutAsking = useCallback((navigate: () => void = goBack) => {
-    setPendingExit((currentExit) => currentExit ?? { navigate });
-  }, []);
+  const closeWithoutAsking = useCallback(
+    (navigate: () => void = goBack) =>
+      new Promise<void>((resolve) => setPendingExit({ navigate, resolve })),
+    [],
+  );
 
   return { closeWithoutAsking };
 }

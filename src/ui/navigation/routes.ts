@@ -18,7 +18,8 @@ export const routes = {
   /** `highlightId` is the id of any record in the unit. */
   unit: (id: string, highlightId?: string) => buildHref('/unit/[id]', { id, highlightId }),
   editUnit: (id: string) => buildHref('/unit/[id]/edit', { id }),
-  editLayout: (id: string) => buildHref('/unit/[id]/layout', { id }),
+  editLayout: (id: string, params: { areaId?: string; action?: 'add' | 'fix' } = {}) =>
+    buildHref('/unit/[id]/layout', { id, ...params }),
   unitSearch: (id: string) => buildHref('/unit/[id]/search', { id }),
   unitReport: (id: string) => buildHref('/unit/[id]/report', { id }),
   unitSharing: (id: string) => buildHref('/unit/[id]/sharing', { id }),

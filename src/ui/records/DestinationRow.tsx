@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { Destination } from '@/core/destinations';
+import { RadioRow } from '@/ui/components';
+
+import { LocationLine } from './LocationLine';
+
+interface DestinationRowProps {
+  destination: Destination;
+  /** `name` shows the unit alone, for records whose parent is always a unit. */
+  unitDisplay: 'none' | 'subtitle' | 'name';
+  isSelected: boolean;
+  onSelect: (id: string) => void;
+}
+
+export function DestinationRow({
+  destination: { id, location },
+  unitDisplay,
+  isSelected,
+  onSelect,
+}: DestinationRowProps): ReactElement {
+  const details = [location.container?.name, unitDisplay === 'subtitle' && location.unit.name];
+  return (
+    <RadioRow
+      title={unitDisplay === 'name' ? location.unit.name : <LocationLine location={location} />}
+      subtitle={details.filter(Boolean).join(' · ')}
+      isSelected={isSelected}
+      onPress={() => onSelect(id)}
+    />
+  );
+}
