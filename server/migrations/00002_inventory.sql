@@ -20,12 +20,12 @@ CREATE TABLE records (
     CHECK ((type = 'unit') = (parent_id IS NULL))
 );
 
-CREATE INDEX records_unit_version_index ON records (unit_id, version);
-CREATE INDEX records_parent_type_index ON records (parent_id, type);
-CREATE INDEX records_owner_type_index ON records (owner_id, type);
-CREATE INDEX records_deleted_index ON records (owner_id, deleted_at) WHERE deleted_at IS NOT NULL;
+CREATE INDEX records_unit_version_idx ON records (unit_id, version);
+CREATE INDEX records_parent_type_idx ON records (parent_id, type);
+CREATE INDEX records_owner_type_idx ON records (owner_id, type);
+CREATE INDEX records_deleted_idx ON records (owner_id, deleted_at) WHERE deleted_at IS NOT NULL;
 -- Unique per owner, so that a collision reveals nothing about another account.
-CREATE UNIQUE INDEX records_qr_token_index ON records ((content ->> 'qrToken'), owner_id)
+CREATE UNIQUE INDEX records_qr_token_idx ON records ((content ->> 'qrToken'), owner_id)
     WHERE type = 'container';
 
 -- A record that left a unit, by a move or a purge.
@@ -66,7 +66,7 @@ CREATE TABLE idempotency_records (
 -- The device's next batch erases the body, so compressing it would only slow the push down.
 ALTER TABLE idempotency_records ALTER response_body SET STORAGE EXTERNAL;
 
-CREATE INDEX idempotency_records_device_index ON idempotency_records (user_id, device_id)
+CREATE INDEX idempotency_records_device_idx ON idempotency_records (user_id, device_id)
     WHERE response_body IS NOT NULL;
 
 -- +goose Down

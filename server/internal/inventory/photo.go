@@ -1,0 +1,98 @@
+package inventory
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"stowmap/server/internal/apperror"
+)
+
+// FindPhoto returns a photo record that the user may see. It can be deleted and not yet purged.
+func (s *Service) FindPhoto(ctx context.Context, userID, photoID uuid.UUID) (*Record, error) {
+	var photo visiblePhoto
+	err := s.read(ctx, func(tx *gorm.DB) (err error) {
+		photo, err = findVisiblePhoto(tx, userID, photoID)
+		return err
+	})
+	return photo.record, err
+}
+
+// CheckPhotoUpload returns the photo record if CompletePhotoUpload would succeed now.
+func (s *Service) CheckPhotoUpload(ctx context.Context, userID, photoID uuid.UUID) (*Record, error) {
+	var record *Record
+	err := s.write(ctx, func(tx *gorm.DB, writes *writeSet) (err error) {
+		record, err = lockUploadablePhoto(tx, writes, userID, photoID)
+		return err
+	})
+	return record, err
+}
+
+// CompletePhotoUpload counts a photo toward its owner's storage quota and marks it as uploaded.
+// It calls publishFile under the owner's lock. Repeating it changes no row.
+func (s *Service) CompletePhotoUpload(ctx context.Context, userID, photoID uuid.UUID, publishFile func() error) error {
+	return s.write(ctx, func(tx *gorm.DB, writes *writeSet) error {
+		record, err := lockUploadablePhoto(tx, writes, userID, photoID)
+		if err != nil {
+			return err
+		}
+		if !record.Uploaded {
+			owner := writes.owners[record.OwnerID]
+			owner.usage = owner.usage.add(usage{UploadedPhotoCount: 1, UploadedPhotoBytes: record.PhotoBytes})
+			record.Uploaded = true
+			writes.addRecord(record, writeUpdate)
+		}
+		return publishFile()
+	})
+}
+
+func lockUploadablePhoto(tx *gorm.DB, writes *writeSet, userID, photoID uuid.UUID) (_ *Record, err error) {
+	if writes.owners, err = lockOwnersOfRecords(tx, userID, photoID); err != nil {
+		return nil, err
+	}
+	photo, err := findVisiblePhoto(tx, userID, photoID)
+	if err != nil {
+		return nil, err
+	}
+
+	switch owner := writes.owners[photo.record.OwnerID]; {
+	case !photo.access.canEdit() || owner == nil:
+		return nil, apperror.Errorf(apperror.Forbidden, "photo %s is in a unit that the user may not edit", photoID)
+	case photo.record.Uploaded:
+		return photo.record, nil
+	case !photo.isLive:
+		return nil, apperror.Errorf(apperror.NotFound, "photo %s is deleted", photoID)
+	case !owner.usage.allowsUpload(photo.record.PhotoBytes, owner.Plan):
+		return nil, apperror.Errorf(apperror.PhotoQuotaExceeded, "photo %s exceeds the %s plan's storage quota", photoID, owner.Plan)
+	default:
+		return photo.record, nil
+	}
+}
+
+type visiblePhoto struct {
+	record *Record
+	access Access
+	isLive bool
+}
+
+func findVisiblePhoto(tx *gorm.DB, userID, photoID uuid.UUID) (visiblePhoto, error) {
+	permissions, err := loadPermissions(tx, userID)
+	if err != nil {
+		return visiblePhoto{}, err
+	}
+	path := newTree()
+	if err := path.loadWithAncestors(tx, photoID); err != nil {
+		return visiblePhoto{}, err
+	}
+
+	record := path.records[photoID]
+	switch access := permissions.resolveAccess(path, record); {
+	case access == accessNone || record.Type != TypePhoto:
+		return visiblePhoto{}, apperror.Errorf(apperror.NotFound, "photo %s does not exist", photoID)
+	case access == accessRevoked:
+		return visiblePhoto{}, apperror.Errorf(apperror.ShareRevoked, "the share of unit %s was revoked", record.UnitID)
+	default:
+		return visiblePhoto{record: record, access: access, isLive: path.isLive(record)}, nil
+	}
+}
