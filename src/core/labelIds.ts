@@ -20,7 +20,7 @@ export function findContainersByLabelId(inventory: Inventory, labelId: string): 
     .filter((container) => getLabelIdKey(container.labelId) === key);
 }
 
-function incrementLabelId(labelId: string): string {
+export function incrementLabelId(labelId: string): string {
   return labelId.replace(LAST_NUMBER, (digits) =>
     String(Number(digits) + 1).padStart(digits.length, '0'),
   );
