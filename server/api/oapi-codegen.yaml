@@ -9,5 +9,5 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   prefer-skip-optional-pointer-on-container-types: true
-  # A WebSocket upgrade needs the connection, which strict handlers do not receive.
-  exclude-operation-ids: [subscribeToUpdates]
+  # A WebSocket upgrade and Gin's multipart handling need the request, which strict handlers lack.
+  exclude-operation-ids: [subscribeToUpdates, uploadPhoto]

@@ -273,8 +273,9 @@ paths:
       operationId: uploadPhoto
       summary: Store the JPEG file of an existing photo record. Idempotent.
       description: >-
-        Error codes: `invalid_photo`, `plan_required`, `forbidden`, `share_revoked`, `not_found`,
-        `photo_quota_exceeded` (413), `request_too_large` (413), `storage_unavailable`.
+        The file is at most 2048 px on its long edge and no larger than the record's `bytes`. Error
+        codes: `invalid_photo`, `forbidden`, `share_revoked`, `not_found`, `photo_quota_exceeded` (413,
+        always on the Free plan), `request_too_large` (413), `storage_unavailable`.
       requestBody:
         required: true
         content:
@@ -688,6 +689,8 @@ components:
           description: Values that lost a conflict resolution, for a `conflict` history entry.
           additionalProperties: { $ref: '#/components/schemas/FieldValue' }
     PushRequest:
+      x-go-type: inventory.Batch
+      x-go-type-import: { path: stowmap/server/internal/inventory }
       type: object
       required: [batchId, deviceId, databaseEpoch, changes]
       properties:
@@ -722,6 +725,7 @@ components:
         recordId: { type: string }
         status: { $ref: '#/components/schemas/ChangeStatus' }
         reason: { $ref: '#/components/schemas/RejectionReason' }
+        message: { type: string, description: Technical detail of a rejection. }
         conflicts:
           type: array
           items: { $ref: '#/components/schemas/Conflict' }
@@ -731,6 +735,8 @@ components:
           items: { type: string, format: uuid }
         record: { $ref: '#/components/schemas/ServerRecord' }
     PushResponse:
+      x-go-type: inventory.PushBody
+      x-go-type-import: { path: stowmap/server/internal/inventory }
       type: object
       required: [databaseEpoch, results]
       properties:
@@ -770,6 +776,8 @@ components:
         ownerPhotoBytes: { type: integer, format: int64 }
         memberCount: { type: integer }
     PullResponse:
+      x-go-type: inventory.Page
+      x-go-type-import: { path: stowmap/server/internal/inventory }
       type: object
       required:
         - databaseEpoch
@@ -885,6 +893,8 @@ components:
           items: { type: string, format: uuid }
         expiresAt: { type: string, format: date-time }
     HistoryPage:
+      x-go-type: history.Page
+      x-go-type-import: { path: stowmap/server/internal/history }
       type: object
       required: [entries, cursor]
       properties:
@@ -893,6 +903,8 @@ components:
           items: { $ref: '#/components/schemas/HistoryEntry' }
         cursor: { type: string, nullable: true, description: Null on the last page. }
     HistoryDetail:
+      x-go-type: history.Detail
+      x-go-type-import: { path: stowmap/server/internal/history }
       type: object
       required: [entry, records]
       properties:
