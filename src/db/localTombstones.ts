@@ -6,28 +6,40 @@ import type { RecordStore } from './recordStore';
 
 const RETENTION_DAYS = 30;
 
+/** A deleted subtree of which no record was ever sent. The server never needs to learn of it. */
+export interface LocalTombstone {
+  deletedAt: string;
+  subtreeIds: string[];
+}
+
 function listSubtreeIds(inventory: Inventory, id: string): string[] {
   const children = inventory.listStoredChildren(id);
   return [id, ...children.flatMap((child) => listSubtreeIds(inventory, child.id))];
 }
 
-/**
- * Removes subtrees that were deleted more than 30 days ago and never sent to a server, which would
- * otherwise stay in a signed-out store forever. The server purges all others.
- */
-export function purgeLocalTombstones(store: RecordStore, currentDate: Date): Promise<void> {
-  const cutoff = dayjs(currentDate).subtract(RETENTION_DAYS, 'day');
+export function listLocalTombstones(store: RecordStore): LocalTombstone[] {
   const isUnsent = (id: string): boolean => {
     const entry = store.getEntry(id);
     return !entry?.server && !entry?.inFlight;
   };
 
+  const tombstones: LocalTombstone[] = [];
+  for (const { id, pendingDelete } of store.listUnsyncedEntries()) {
+    if (!pendingDelete || !isUnsent(id)) continue;
+    const subtreeIds = listSubtreeIds(store.getInventory(), id);
+    if (subtreeIds.every(isUnsent)) {
+      tombstones.push({ deletedAt: pendingDelete.deletedAt, subtreeIds });
+    }
+  }
+  return tombstones;
+}
+
+/** Removes local tombstones after 30 days. The server purges all other deleted records. */
+export function purgeLocalTombstones(store: RecordStore, currentDate: Date): Promise<void> {
+  const cutoff = dayjs(currentDate).subtract(RETENTION_DAYS, 'day');
   return store.commit((transaction) => {
-    for (const { id, pendingDelete } of store.listUnsyncedEntries()) {
-      if (!pendingDelete || !cutoff.isAfter(pendingDelete.deletedAt)) continue;
-      const subtreeIds = listSubtreeIds(store.getInventory(), id);
-      if (!subtreeIds.every(isUnsent)) continue;
-      for (const subtreeId of subtreeIds) transaction.removeEntry(subtreeId);
+    for (const { deletedAt, subtreeIds } of listLocalTombstones(store)) {
+      if (cutoff.isAfter(deletedAt)) subtreeIds.forEach((id) => transaction.removeEntry(id));
     }
   });
 }

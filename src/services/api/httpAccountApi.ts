@@ -2,7 +2,7 @@ import { createEmitter } from '@/core/emitter';
 
 import type { AccountApi } from './apiClient';
 import { isApiError } from './apiError';
-import type { ResponseBody } from './apiTypes';
+import type { ResponseBody, User } from './apiTypes';
 import type { Authorizer } from './authorizer';
 import type { HttpRequest, HttpTransport } from './httpTransport';
 import { openUpdateSocket } from './updateSocket';
@@ -33,8 +33,10 @@ export function createHttpAccountApi(transport: HttpTransport, authorizer: Autho
     return sendAuthorized((headers) => transport.requestNoContent({ ...request, headers }));
   }
 
+  const getAccount = (): Promise<User> => requestJson({ method: 'GET', url: '/account' });
+
   return {
-    getAccount: () => requestJson({ method: 'GET', url: '/account' }),
+    getAccount,
     updateAccount: (data) => requestJson({ method: 'PATCH', url: '/account', data }),
     deleteAccount: () => requestNoContent({ method: 'DELETE', url: '/account' }),
     submitReceipt: (receipt) =>
@@ -44,8 +46,9 @@ export function createHttpAccountApi(transport: HttpTransport, authorizer: Autho
     pushChanges: (data) => requestJson({ method: 'POST', url: '/sync/push', data }, [200, 409]),
     pullChanges: (params) => requestJson({ method: 'GET', url: '/sync/pull', params }),
     connectToUpdates(handlers) {
-      const url = transport.getAbsoluteUrl('/sync/updates');
-      return openUpdateSocket(url, authorizer.getAccessToken(), handlers);
+      // A WebSocket hides the status of a refused handshake, so a request refreshes the token first.
+      const accessToken = getAccount().then(() => authorizer.getAccessToken());
+      return openUpdateSocket(transport.getAbsoluteUrl('/sync/updates'), accessToken, handlers);
     },
     subscribeToRevocations: revocations.subscribe,
 
