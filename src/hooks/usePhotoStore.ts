@@ -1,13 +1,8 @@
-import { createContext } from 'react';
-
 import type { PhotoStore } from '@/services/photos/photoStore';
 
-import { useRequiredContext } from './useRequiredContext';
-
-export const PhotoStoreContext = createContext<PhotoStore | undefined>(undefined);
-PhotoStoreContext.displayName = 'PhotoStoreContext';
+import { useSession } from './useSession';
 
 /** Returns the photo files of the current account. */
 export function usePhotoStore(): PhotoStore {
-  return useRequiredContext(PhotoStoreContext);
+  return useSession().database.photoStore;
 }

@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from '@/db/keyValueStorage';
 
+import type { AccountApi, ApiClient } from './api/apiClient';
+import type { TokenStore } from './api/tokenStore';
 import type { PlatformSignIn } from './auth/platformSignIn';
 import type { BillingService } from './billing/billingService';
 import type {
@@ -18,7 +20,9 @@ import type { FileStore } from './files/fileStore';
 export interface Services {
   /** Returns the database called `name`, which is created on first use. */
   openStorage: (name: string) => KeyValueStorage;
-  billing: BillingService;
+  api: ApiClient;
+  tokenStore: TokenStore;
+  createBillingService: (accountApi: AccountApi) => BillingService;
   platformSignIn: PlatformSignIn;
   fileStore: FileStore;
   documentPicker: DocumentPicker;

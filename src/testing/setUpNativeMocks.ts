@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { setCameraPermission } from './fakeCamera';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -27,3 +29,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 64 }),
   };
 });
+
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera').fakeCameraModule);
+beforeEach(() => setCameraPermission('granted'));

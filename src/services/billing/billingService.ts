@@ -11,8 +11,8 @@ export type PurchaseResult =
   | { status: 'unavailable' };
 
 /**
- * Every function needs a signed-in account, and rejects if billing or the server is unreachable.
- * The caller then keeps the last known entitlement.
+ * The purchases of one account. Every function rejects if billing or the server is unreachable,
+ * and the caller then keeps the last known entitlement.
  */
 export interface BillingService {
   getEntitlement: () => Promise<Entitlement>;

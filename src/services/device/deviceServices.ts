@@ -23,8 +23,10 @@ export interface ShareSheet {
 export interface PrintJob {
   /** A complete document. Images must be data URIs, because iOS loads no local file here. */
   html: string;
-  /** In points of 1/72 inch. The printer adds no margin. */
+  /** In points of 1/72 inch. */
   pageSize: { widthPt: number; heightPt: number };
+  /** The page margin on iOS, 0 by default. Android takes it from the document's `@page` rule. */
+  marginPt?: number;
 }
 
 export interface Printer {

@@ -1,38 +1,36 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '@/db/keyValueStorage';
+import { createSerialQueue } from '@/core/serialQueue';
+import type { Services } from '@/services/services';
 
-/** A small JSON object that is kept in memory and under one storage key. */
-export interface PersistedStore<State> extends Pick<
-  StoreApi<State>,
-  'getState' | 'getInitialState' | 'subscribe'
-> {
+const DEVICE_STORAGE_NAME = 'device';
+
+/** A small JSON object that belongs to the device rather than to an account. */
+export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'> {
   /** Publishes `changes` once they are stored. If the write fails, the state stays as it was. */
   saveState: (changes: Partial<State>) => Promise<void>;
 }
 
 /** Only saved properties are stored, so the others keep following `defaultState`. */
 export async function openPersistedStore<State extends object>(
-  storage: KeyValueStorage,
+  { openStorage }: Pick<Services, 'openStorage'>,
   key: string,
   defaultState: State,
 ): Promise<PersistedStore<State>> {
+  const storage = openStorage(DEVICE_STORAGE_NAME);
   const storedValues = await storage.getMany([key]);
   let savedState: Partial<State> = JSON.parse(storedValues[key] ?? '{}');
   const { setState, ...store } = createStore<State>(() => ({ ...defaultState, ...savedState }));
-  let lastWrite = Promise.resolve();
+  const runSerially = createSerialQueue();
 
-  function saveState(changes: Partial<State>): Promise<void> {
-    const writeChanges = async (): Promise<void> => {
-      const nextSavedState = { ...savedState, ...changes };
-      await storage.setMany({ [key]: JSON.stringify(nextSavedState) });
-      savedState = nextSavedState;
-      setState(changes);
-    };
-    // Writes run in order. The caller of a failed write receives its error; later ones proceed.
-    lastWrite = lastWrite.then(writeChanges, writeChanges);
-    return lastWrite;
-  }
-
-  return { ...store, saveState };
+  return {
+    ...store,
+    saveState: (changes) =>
+      runSerially(async () => {
+        const nextSavedState = { ...savedState, ...changes };
+        await storage.setMany({ [key]: JSON.stringify(nextSavedState) });
+        savedState = nextSavedState;
+        setState(changes);
+      }),
+  };
 }

@@ -1,4 +1,4 @@
-/** Holds files that exist only to be shared. It is deleted at every start of the app. */
+/** Holds files in transit, such as exports. It lies in the cache and is deleted at every start. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
 /** Writes a file in chunks. The file appears at its path only when `commit` succeeds. */

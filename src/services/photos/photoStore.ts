@@ -1,3 +1,4 @@
+import { createEmitter } from '@/core/emitter';
 import { LIMITS } from '@/core/limits';
 import type { ImageCompressor, Unsubscribe } from '@/services/device/deviceServices';
 import type { FileStore } from '@/services/files/fileStore';
@@ -16,7 +17,7 @@ export interface ImportedPhoto {
 
 /**
  * The photo files of one account, addressed by record id. Write the files first and commit the
- * record afterwards: files without a record are removed when the database is next opened.
+ * record afterwards: files without a record are removed after the next start of the app.
  */
 export interface PhotoStore {
   /** Compresses a camera or gallery image and stores it, with a thumbnail, under a new id. */
@@ -26,6 +27,8 @@ export interface PhotoStore {
   /** Stores one variant as given, such as a download. */
   writePhoto: (photoId: string, variant: PhotoVariant, jpegBytes: Uint8Array) => Promise<void>;
   readPhoto: (photoId: string, variant: PhotoVariant) => Promise<Uint8Array>;
+  /** Returns the FileStore path, whether or not the file exists. */
+  getPhotoPath: (photoId: string, variant: PhotoVariant) => string;
   /** Returns undefined if this device does not have the variant. */
   getPhotoUri: (photoId: string, variant: PhotoVariant) => string | undefined;
   /** Copies the variants that this device has. */
@@ -46,18 +49,14 @@ interface PhotoStoreOptions {
 
 export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
   const { directory, fileStore, imageCompressor, createId } = options;
-  const listeners = new Set<(photoId: string) => void>();
+  const fileChanges = createEmitter<string>();
 
-  function getPath(photoId: string, variant: PhotoVariant): string {
+  function getPhotoPath(photoId: string, variant: PhotoVariant): string {
     return `${directory}/${variant}/${photoId}${FILE_EXTENSION}`;
   }
 
   function getPhotoUri(photoId: string, variant: PhotoVariant): string | undefined {
-    return fileStore.getUri(getPath(photoId, variant));
-  }
-
-  function notifyListeners(photoId: string): void {
-    listeners.forEach((listener) => listener(photoId));
+    return fileStore.getUri(getPhotoPath(photoId, variant));
   }
 
   async function createThumbnail(photoId: string): Promise<void> {
@@ -66,51 +65,53 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
       throw new Error(`Cannot create a thumbnail: photo ${photoId} has no full-size file`);
     }
     const thumbnailUri = await imageCompressor.compressImage(fullUri, THUMBNAIL_LONG_EDGE_PX);
-    await fileStore.moveFromUri(thumbnailUri, getPath(photoId, 'thumbnail'));
-    notifyListeners(photoId);
+    await fileStore.moveFromUri(thumbnailUri, getPhotoPath(photoId, 'thumbnail'));
+    fileChanges.emit(photoId);
   }
 
   return {
+    getPhotoPath,
     getPhotoUri,
+    subscribe: fileChanges.subscribe,
 
     async importImage(sourceUri) {
       const id = createId();
       const compressedUri = await imageCompressor.compressImage(sourceUri, LIMITS.photoLongEdgePx);
-      await fileStore.moveFromUri(compressedUri, getPath(id, 'full'));
+      await fileStore.moveFromUri(compressedUri, getPhotoPath(id, 'full'));
       await createThumbnail(id);
-      return { id, bytes: fileStore.getByteCount(getPath(id, 'full')) };
+      return { id, bytes: fileStore.getByteCount(getPhotoPath(id, 'full')) };
     },
 
     async importBytes(photoId, jpegBytes) {
-      await fileStore.writeFile(getPath(photoId, 'full'), jpegBytes);
+      await fileStore.writeFile(getPhotoPath(photoId, 'full'), jpegBytes);
       await createThumbnail(photoId);
     },
 
     async writePhoto(photoId, variant, jpegBytes) {
-      await fileStore.writeFile(getPath(photoId, variant), jpegBytes);
-      notifyListeners(photoId);
+      await fileStore.writeFile(getPhotoPath(photoId, variant), jpegBytes);
+      fileChanges.emit(photoId);
     },
 
-    readPhoto: (photoId, variant) => fileStore.readFile(getPath(photoId, variant)),
+    readPhoto: (photoId, variant) => fileStore.readFile(getPhotoPath(photoId, variant)),
 
     async copyPhoto(sourcePhotoId, destinationPhotoId) {
       for (const variant of PHOTO_VARIANTS) {
         if (getPhotoUri(sourcePhotoId, variant) !== undefined) {
           await fileStore.copyFile(
-            getPath(sourcePhotoId, variant),
-            getPath(destinationPhotoId, variant),
+            getPhotoPath(sourcePhotoId, variant),
+            getPhotoPath(destinationPhotoId, variant),
           );
         }
       }
-      notifyListeners(destinationPhotoId);
+      fileChanges.emit(destinationPhotoId);
     },
 
     async deletePhotos(photoIds) {
       for (const photoId of photoIds) {
         for (const variant of PHOTO_VARIANTS) {
-          await fileStore.deleteFile(getPath(photoId, variant));
+          await fileStore.deleteFile(getPhotoPath(photoId, variant));
         }
-        notifyListeners(photoId);
+        fileChanges.emit(photoId);
       }
     },
 
@@ -120,10 +121,16 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
       ).map((fileName) => fileName.slice(0, -FILE_EXTENSION.length));
       return [...new Set(photoIds)];
     },
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
   };
+}
+
+/** Copies every file of `source` to `destination`, under the same photo id. */
+export async function copyAllPhotos(source: PhotoStore, destination: PhotoStore): Promise<void> {
+  for (const photoId of source.listPhotoIds()) {
+    for (const variant of PHOTO_VARIANTS) {
+      if (source.getPhotoUri(photoId, variant) !== undefined) {
+        await destination.writePhoto(photoId, variant, await source.readPhoto(photoId, variant));
+      }
+    }
+  }
 }

@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '@/db/keyValueStorage';
 import { openPersistedStore, type PersistedStore } from '@/services/device/persistedStore';
+import type { Services } from '@/services/services';
 
 /** Settings of this device. They apply to every account and are never synced. */
 export interface Preferences {
@@ -17,11 +17,11 @@ export type PreferenceStore = PersistedStore<Preferences>;
 const IMPERIAL_REGION_CODES = new Set(['US', 'CA', 'GB', 'LR', 'MM']);
 
 export function openPreferenceStore(
-  storage: KeyValueStorage,
+  services: Pick<Services, 'openStorage'>,
   regionCode: string | null,
 ): Promise<PreferenceStore> {
   const isImperialRegion = regionCode === null || IMPERIAL_REGION_CODES.has(regionCode);
-  return openPersistedStore<Preferences>(storage, 'preferences', {
+  return openPersistedStore<Preferences>(services, 'preferences', {
     measurementSystem: isImperialRegion ? 'imperial' : 'metric',
     hasCompletedWelcome: false,
     labelSheetFormatId: null,

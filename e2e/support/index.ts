@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export * from './accessibility';
+export * from './camera';
+export * from './fixtures';
+export * from './photos';
+export * from './preview';
+export * from './systemUi';

@@ -1,0 +1,189 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Inventory } from '@/core/inventory';
+import { createSerialQueue } from '@/core/serialQueue';
+import { planDocument } from '@/db/documents';
+import { purgeLocalTombstones } from '@/db/localTombstones';
+import type { Session } from '@/services/api/apiTypes';
+import type { PersistedStore } from '@/services/device/persistedStore';
+import { TEMPORARY_DIRECTORY } from '@/services/files/fileStore';
+import { copyAllPhotos } from '@/services/photos/photoStore';
+import type { Services } from '@/services/services';
+
+import { createAccountServices, type AccountServices } from './accountServices';
+import {
+  openDatabase,
+  removeDatabase,
+  removeOrphanedPhotos,
+  SIGNED_OUT_DATABASE_ID,
+  type LocalDatabase,
+} from './localDatabase';
+import { openStoredSession, type Account, type StoredSession } from './storedSession';
+
+export interface SessionState {
+  account: Account | undefined;
+  accountServices: AccountServices | undefined;
+  database: LocalDatabase;
+  /** The server refused the account's tokens. Its local data stays in use. */
+  isExpired: boolean;
+}
+
+/** For a step whose failure loses nothing and must not fail the operation that contains it. */
+async function tolerateFailure(description: string, step: Promise<unknown>): Promise<void> {
+  await step.catch((error: unknown) => console.warn(`${description} failed`, error));
+}
+
+function buildSessionState(
+  services: Services,
+  { account, isExpired }: StoredSession,
+  database: LocalDatabase,
+): SessionState {
+  return {
+    account: account ?? undefined,
+    accountServices: account ? createAccountServices(services, account) : undefined,
+    database,
+    isExpired,
+  };
+}
+
+/** Decides which database is open. Its operations run one at a time and survive a kill. */
+export class SessionManager {
+  readonly state: StoreApi<SessionState>;
+  private readonly services: Services;
+  private readonly storedSession: PersistedStore<StoredSession>;
+  private readonly runSerially = createSerialQueue();
+
+  /** Rejects only if the stored data cannot be read, so that the app opens on a full disk. */
+  static async open(services: Services): Promise<SessionManager> {
+    const storedSession = await openStoredSession(services);
+    const { account } = storedSession.getState();
+    const database = await openDatabase(services, account?.id ?? SIGNED_OUT_DATABASE_ID);
+    const manager = new SessionManager(services, storedSession, database);
+
+    const { fileStore } = services;
+    await tolerateFailure(
+      'Clearing temporary files',
+      fileStore.deleteDirectory(TEMPORARY_DIRECTORY),
+    );
+    await tolerateFailure('Resuming a database removal', manager.completePendingRemoval());
+    await tolerateFailure('Resuming an inventory move', manager.completePendingMove());
+    await tolerateFailure('Purging tombstones', purgeLocalTombstones(database.store, new Date()));
+    // An account's orphaned photos are removed by sync, after a complete pull.
+    if (!account) await tolerateFailure('Removing orphaned photos', removeOrphanedPhotos(database));
+    return manager;
+  }
+
+  private constructor(
+    services: Services,
+    storedSession: PersistedStore<StoredSession>,
+    database: LocalDatabase,
+  ) {
+    this.services = services;
+    this.storedSession = storedSession;
+    this.state = createStore(() => buildSessionState(services, storedSession.getState(), database));
+  }
+
+  /** If this rejects, the previous session stays in effect. */
+  signIn({ user, ...tokens }: Session): Promise<void> {
+    return this.runSerially(async () => {
+      await this.completePendingRemoval();
+      await this.services.tokenStore.setTokens(user.id, tokens);
+      if (user.id === this.state.getState().account?.id) {
+        await this.storedSession.saveState({ isExpired: false });
+        this.state.setState({ isExpired: false });
+        return;
+      }
+
+      await this.completePendingMove();
+      const database = await openDatabase(this.services, user.id);
+      await database.store.commit((transaction) =>
+        transaction.setDocument(planDocument, user.plan),
+      );
+      await this.switchDatabase(database, { account: { id: user.id, email: user.email } });
+    });
+  }
+
+  /** Works offline. The account's data stays on the device unless `shouldRemoveData` is set. */
+  signOut({ shouldRemoveData }: { shouldRemoveData: boolean }): Promise<void> {
+    return this.runSerially(async () => {
+      const { account, accountServices } = this.state.getState();
+      if (!account || !accountServices) return;
+
+      await this.completePendingMove();
+      const database = await openDatabase(this.services, SIGNED_OUT_DATABASE_ID);
+      const pendingRemovalId = shouldRemoveData ? account.id : null;
+      await this.switchDatabase(database, { account: null, pendingRemovalId });
+
+      void tolerateFailure('Revoking the refresh token', accountServices.api.signOut());
+      await this.completePendingRemoval();
+    });
+  }
+
+  /** Deletes the account on the server, then everything that this device stores for it. */
+  async deleteAccount(): Promise<void> {
+    await this.state.getState().accountServices?.api.deleteAccount();
+    await this.signOut({ shouldRemoveData: true });
+  }
+
+  markSessionExpired(userId: string): Promise<void> {
+    return this.runSerially(async () => {
+      if (userId !== this.state.getState().account?.id) return;
+      this.state.setState({ isExpired: true });
+      await tolerateFailure(
+        'Storing the expiry',
+        this.storedSession.saveState({ isExpired: true }),
+      );
+    });
+  }
+
+  async readSignedOutInventory(): Promise<Inventory> {
+    const { store } = await openDatabase(this.services, SIGNED_OUT_DATABASE_ID);
+    return store.getInventory();
+  }
+
+  /** Ids and QR tokens are kept, so printed labels stay valid. */
+  moveSignedOutInventory(): Promise<void> {
+    return this.runSerially(() => this.runMove());
+  }
+
+  /** Every step can be repeated, and the source is removed only when the account holds all of it. */
+  private async runMove(): Promise<void> {
+    const { account, database: destination } = this.state.getState();
+    if (!account) throw new Error('Moving the signed-out inventory requires a signed-in account');
+    const source = await openDatabase(this.services, SIGNED_OUT_DATABASE_ID);
+
+    // The photos precede the journal entry, so a disk without room for them leaves no move pending.
+    await copyAllPhotos(source.photoStore, destination.photoStore);
+    await this.storedSession.saveState({ isMovePending: true });
+    await destination.store.commit((transaction) => {
+      for (const entry of source.store.listEntries()) {
+        // A repeated move must not overwrite edits that were made after the first attempt.
+        if (!transaction.getEntry(entry.id)) transaction.setEntry(entry);
+      }
+    });
+    await removeDatabase(this.services, SIGNED_OUT_DATABASE_ID);
+    await this.storedSession.saveState({ isMovePending: false });
+  }
+
+  /** Precedes every change of account, so that no two accounts receive the same records. */
+  private async completePendingMove(): Promise<void> {
+    if (this.storedSession.getState().isMovePending) await this.runMove();
+  }
+
+  private async completePendingRemoval(): Promise<void> {
+    const { pendingRemovalId } = this.storedSession.getState();
+    if (pendingRemovalId === null) return;
+    await removeDatabase(this.services, pendingRemovalId);
+    await this.storedSession.saveState({ pendingRemovalId: null });
+  }
+
+  private async switchDatabase(
+    database: LocalDatabase,
+    changes: Partial<StoredSession>,
+  ): Promise<void> {
+    await this.storedSession.saveState({ ...changes, isExpired: false });
+    const previousStore = this.state.getState().database.store;
+    this.state.setState(buildSessionState(this.services, this.storedSession.getState(), database));
+    await previousStore.close();
+  }
+}

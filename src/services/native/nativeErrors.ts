@@ -1,0 +1,4 @@
+/** Expo modules derive `code` from the name of the native exception class. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}

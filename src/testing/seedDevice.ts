@@ -1,0 +1,33 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import { openDatabase, SIGNED_OUT_DATABASE_ID } from '@/services/auth/localDatabase';
+import { openStoredSession, type Account } from '@/services/auth/storedSession';
+import { openPreferenceStore, type Preferences } from '@/services/preferences/preferences';
+import type { Services } from '@/services/services';
+
+import { seedStore, type StoreSeed } from './seedStore';
+
+/** What a device holds before the app starts. It is plain JSON, so Playwright can hand it in. */
+export interface DeviceSeed extends StoreSeed {
+  /** Signs this account in, without tokens. The records go into its database. */
+  account?: Account;
+  /** Base64 JPEG files by photo id. */
+  photoFiles?: Record<string, string>;
+  /** `hasCompletedWelcome` defaults to true. */
+  preferences?: Partial<Preferences>;
+}
+
+export async function seedDevice(services: Services, seed: DeviceSeed): Promise<void> {
+  const { account, photoFiles = {}, preferences } = seed;
+
+  const { store, photoStore } = await openDatabase(services, account?.id ?? SIGNED_OUT_DATABASE_ID);
+  await seedStore(store, seed);
+  for (const [photoId, base64] of Object.entries(photoFiles)) {
+    await photoStore.importBytes(photoId, fromBase64(base64));
+  }
+
+  const storedSession = await openStoredSession(services);
+  await storedSession.saveState({ account: account ?? null });
+  const preferenceStore = await openPreferenceStore(services, null);
+  await preferenceStore.saveState({ hasCompletedWelcome: true, ...preferences });
+}
