@@ -1,7 +1,6 @@
 import type { SearchEntry } from './searchEntry';
-
-/** The accepted spellings of one query word. An entry must hold one of them. */
-export type SearchTerm = readonly string[];
+import type { EntrySpan, PackedBlock } from './sortedEntries';
+import { createTermCursor, type SearchTerm, type TermCursor } from './termCursor';
 
 export interface EntryFilter {
   terms: readonly SearchTerm[];
@@ -25,58 +24,65 @@ const RANK_DETAILS = 5;
 const RANK_LOCATION = 6;
 const NO_MATCH = 7;
 
-function rankSpelling(entry: SearchEntry, spelling: string): number {
-  const { text } = entry;
-  const startOffset = text.indexOf(spelling);
-  if (startOffset < 0) return NO_MATCH;
-  if (startOffset > entry.detailsEndOffset) return RANK_LOCATION;
-  if (startOffset > entry.nameEndOffset) return RANK_DETAILS;
+function rankOccurrence(text: string, span: EntrySpan, cursor: TermCursor): number {
+  const { startOffset } = cursor;
+  if (startOffset >= span.endOffset) return NO_MATCH;
+  if (startOffset > span.detailsEndOffset) return RANK_LOCATION;
+  if (startOffset > span.nameEndOffset) return RANK_DETAILS;
   if (text[startOffset - 1] !== ' ') return RANK_NAME_INFIX;
-  const endOffset = startOffset + spelling.length;
-  return text[endOffset] === ' ' ? RANK_NAME_WORD : RANK_NAME_PREFIX;
+  return text[cursor.endOffset] === ' ' ? RANK_NAME_WORD : RANK_NAME_PREFIX;
 }
 
-/** An entry ranks as its worst term, and a term as its best spelling. */
-function rankEntry(entry: SearchEntry, terms: readonly SearchTerm[], queryLength: number): number {
+/** An entry ranks as its worst term, and a term as its first occurrence. */
+function rankSpan(
+  text: string,
+  span: EntrySpan,
+  cursors: readonly TermCursor[],
+  queryLength: number,
+): number {
   let entryRank = RANK_NAME_WORD;
   let hasNameMatch = false;
-  for (const term of terms) {
-    let termRank = NO_MATCH;
-    for (const spelling of term) {
-      const rank = rankSpelling(entry, spelling);
-      if (rank < termRank) termRank = rank;
-    }
+  for (const cursor of cursors) {
+    cursor.advanceTo(span.startOffset);
+    const termRank = rankOccurrence(text, span, cursor);
     if (termRank === NO_MATCH) return NO_MATCH;
     if (termRank <= RANK_NAME_INFIX) hasNameMatch = true;
     if (termRank > entryRank) entryRank = termRank;
   }
-  if (entryRank === RANK_NAME_WORD && entry.nameEndOffset === queryLength) return RANK_WHOLE_NAME;
+  if (entryRank === RANK_NAME_WORD && span.nameEndOffset - span.startOffset === queryLength) {
+    return RANK_WHOLE_NAME;
+  }
   return hasNameMatch && entryRank > RANK_NAME_INFIX ? RANK_PARTLY_IN_NAME : entryRank;
 }
 
 /**
  * Returns the best `limit` matches and counts all of them. Entries of equal rank keep the order
- * of `sortedEntries`, so a query needs one pass and no sort.
+ * of `blocks`, so a query needs one pass and no sort.
  */
 export function rankEntries(
-  sortedEntries: readonly SearchEntry[],
+  blocks: readonly PackedBlock[],
   { terms, unitId, tagKey }: EntryFilter,
   limit: number,
 ): RankedEntries {
-  // Counts a space before each word, as `nameEndOffset` does.
+  // Counts a space before each word, as the text of an entry has.
   const queryLength = terms.reduce((length, [word = '']) => length + word.length + 1, 0);
   const entriesByRank = Array.from({ length: NO_MATCH }, (): SearchEntry[] => []);
   let totalCount = 0;
   let itemCount = 0;
-  for (const entry of sortedEntries) {
-    if (unitId !== undefined && entry.unitId !== unitId) continue;
-    if (tagKey !== undefined && !entry.tagKeys.includes(tagKey)) continue;
-    const rank = rankEntry(entry, terms, queryLength);
-    if (rank === NO_MATCH) continue;
-    totalCount += 1;
-    if (entry.record.type === 'item') itemCount += 1;
-    const rankedEntries = entriesByRank[rank];
-    if (rankedEntries && rankedEntries.length < limit) rankedEntries.push(entry);
+  for (const { text, spans } of blocks) {
+    const cursors = terms.map((term) => createTermCursor(text, term));
+    const [firstCursor] = cursors;
+    for (const span of spans) {
+      if (firstCursor && firstCursor.startOffset >= span.endOffset) continue;
+      if (unitId !== undefined && span.unitId !== unitId) continue;
+      const rank = rankSpan(text, span, cursors, queryLength);
+      if (rank === NO_MATCH) continue;
+      if (tagKey !== undefined && !span.entry.tagKeys.includes(tagKey)) continue;
+      totalCount += 1;
+      if (span.isItem) itemCount += 1;
+      const rankedEntries = entriesByRank[rank];
+      if (rankedEntries && rankedEntries.length < limit) rankedEntries.push(span.entry);
+    }
   }
   return { entries: entriesByRank.flat().slice(0, limit), totalCount, itemCount };
 }

@@ -1,4 +1,4 @@
-import { compareKeys, createSortKey } from '../naturalOrder';
+import { createSortKey } from '../naturalOrder';
 import type { Area, Container, Item } from '../records';
 import { getTagKey } from '../tags';
 import { normalizeSearchText } from './searchText';
@@ -23,9 +23,8 @@ export interface SearchEntry {
   nameEndOffset: number;
   detailsEndOffset: number;
   tagKeys: string[];
+  /** Unique, and in the natural order of the names. */
   sortKey: string;
-  /** Marks the entry for removal by the next `mergeEntries`. */
-  isObsolete: boolean;
 }
 
 /** Sorts after the key of every name. */
@@ -48,8 +47,7 @@ export function createSearchEntry(record: SearchableRecord, context: SearchConte
     nameEndOffset: name.length + 1,
     detailsEndOffset: name.length + details.length + 2,
     tagKeys: tags.map(getTagKey),
-    sortKey: fullName === '' ? UNNAMED_SORT_KEY : createSortKey(fullName),
-    isObsolete: false,
+    sortKey: `${createSortKey(fullName) || UNNAMED_SORT_KEY}\0${record.id}`,
   };
 }
 
@@ -59,26 +57,4 @@ export function extendSearchContext(
 ): SearchContext {
   const locationText = `${normalizeSearchText(getFullName(record))} ${context.locationText}`;
   return { unitId: context.unitId, locationText };
-}
-
-/** Returns the entries of both lists that are not obsolete, in order of `sortKey`. */
-export function mergeEntries(
-  sortedEntries: readonly SearchEntry[],
-  addedEntries: readonly SearchEntry[],
-): SearchEntry[] {
-  const additions = addedEntries
-    .filter((entry) => !entry.isObsolete)
-    .sort((first, second) => compareKeys(first.sortKey, second.sortKey));
-  const mergedEntries: SearchEntry[] = [];
-  let additionIndex = 0;
-  let addition = additions[0];
-  for (const entry of sortedEntries) {
-    while (addition && addition.sortKey < entry.sortKey) {
-      mergedEntries.push(addition);
-      additionIndex += 1;
-      addition = additions[additionIndex];
-    }
-    if (!entry.isObsolete) mergedEntries.push(entry);
-  }
-  return mergedEntries.concat(additions.slice(additionIndex));
 }

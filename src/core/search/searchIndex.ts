@@ -4,20 +4,22 @@ import type { Inventory } from '../inventory';
 import type { InventoryRecord, RecordLocation } from '../records';
 import { yieldToEventLoop } from '../scheduling';
 import { getTagKey } from '../tags';
-import { rankEntries, type SearchTerm } from './ranking';
+import { rankEntries } from './ranking';
 import {
   createSearchEntry,
   extendSearchContext,
-  mergeEntries,
   type SearchableRecord,
   type SearchContext,
   type SearchEntry,
 } from './searchEntry';
 import { splitSearchWords } from './searchText';
+import { SortedEntries } from './sortedEntries';
+import type { SearchTerm } from './termCursor';
 import { Vocabulary } from './vocabulary';
 
 export const SEARCH_PAGE_SIZE = 200;
 const RECORDS_PER_CHUNK = 1000;
+const BLOCKS_PER_CHUNK = 100;
 
 export interface SearchRequest {
   query: string;
@@ -61,17 +63,13 @@ const NO_RESULTS: SearchResults = {
  * children, so the first build, a move, a rename and a delete all spread down the tree alike.
  */
 export class SearchIndex {
-  private readonly getInventory: () => Inventory;
   private readonly pendingIds: Set<string>;
   private readonly contextsById = new Map<string, SearchContext>();
   private readonly entriesById = new Map<string, SearchEntry>();
   private readonly vocabulary = new Vocabulary();
-  private sortedEntries: SearchEntry[] = [];
-  private addedEntries: SearchEntry[] = [];
-  private isMergeNeeded = false;
+  private readonly sortedEntries = new SortedEntries();
 
-  constructor(getInventory: () => Inventory) {
-    this.getInventory = getInventory;
+  constructor(private readonly getInventory: () => Inventory) {
     const units = getInventory().listUnits();
     this.pendingIds = new Set(units.map((unit) => unit.id));
   }
@@ -93,12 +91,7 @@ export class SearchIndex {
       recordCount += 1;
       if (recordCount === RECORDS_PER_CHUNK) break;
     }
-    if (this.isMergeNeeded) {
-      this.sortedEntries = mergeEntries(this.sortedEntries, this.addedEntries);
-      this.addedEntries = [];
-      this.isMergeNeeded = false;
-    }
-    return this.pendingIds.size === 0;
+    return this.pendingIds.size === 0 && this.sortedEntries.packBlocks(BLOCKS_PER_CHUNK);
   }
 
   /** Indexes all queued records, yielding between chunks. */
@@ -112,10 +105,11 @@ export class SearchIndex {
     if (words.length === 0 && tag === undefined) return NO_RESULTS;
     while (this.pendingIds.size > 0) this.indexNextChunk();
 
+    const blocks = this.sortedEntries.listPackedBlocks();
     const tagKey = tag === undefined ? undefined : getTagKey(tag);
     const findResults = (terms: SearchTerm[], isApproximate: boolean): SearchResults => {
       const filter = { terms, unitId, tagKey };
-      const { entries, ...counts } = rankEntries(this.sortedEntries, filter, limit);
+      const { entries, ...counts } = rankEntries(blocks, filter, limit);
       return {
         rows: this.buildRows(entries),
         ...counts,
@@ -143,22 +137,15 @@ export class SearchIndex {
 
   private updateEntry(id: string, record: InventoryRecord | undefined): void {
     const previousEntry = this.entriesById.get(id);
-    const entry = record && this.createEntry(record);
-    if (entry) this.vocabulary.addText(entry.text.slice(0, entry.detailsEndOffset));
-
-    if (previousEntry && previousEntry.sortKey === entry?.sortKey) {
-      Object.assign(previousEntry, entry);
-      return;
-    }
     if (previousEntry) {
-      previousEntry.isObsolete = true;
       this.entriesById.delete(id);
-      this.isMergeNeeded = true;
+      this.sortedEntries.removeEntry(previousEntry);
     }
+    const entry = record && this.createEntry(record);
     if (entry) {
       this.entriesById.set(id, entry);
-      this.addedEntries.push(entry);
-      this.isMergeNeeded = true;
+      this.sortedEntries.addEntry(entry);
+      this.vocabulary.addText(entry.text.slice(0, entry.detailsEndOffset));
     }
   }
 

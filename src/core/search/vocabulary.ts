@@ -28,9 +28,10 @@ export class Vocabulary {
   /** Returns `word` and the indexed words that hold it with one typo. Numbers must be exact. */
   listSpellings(word: string): string[] {
     if (word.length < MIN_TYPO_WORD_LENGTH || DIGITS.test(word)) return [word];
-    const matchIndexes = typoMatcher.filter(this.words, word) ?? [];
+    const candidates = this.listCandidates(word);
+    const matchIndexes = typoMatcher.filter(candidates, word) ?? [];
     const corrections = matchIndexes
-      .flatMap((index) => this.words[index] ?? [])
+      .flatMap((index) => candidates[index] ?? [])
       .sort((first, second) => first.length - second.length);
 
     // Each spelling costs one scan, and "table" already finds "tablecloth".
@@ -39,6 +40,14 @@ export class Vocabulary {
       if (!spellings.some((spelling) => correction.includes(spelling))) spellings.push(correction);
     }
     return spellings;
+  }
+
+  /** One typo leaves one side of the middle letter intact, which is cheaper to test than a regex. */
+  private listCandidates(word: string): string[] {
+    const middleIndex = Math.floor(word.length / 2);
+    const prefix = word.slice(0, middleIndex);
+    const suffix = word.slice(middleIndex + 1);
+    return this.words.filter((other) => other.includes(prefix) || other.includes(suffix));
   }
 
   private addToken(token: string): void {
