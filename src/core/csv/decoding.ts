@@ -9,6 +9,8 @@ const WORKBOOK_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
+/** Image formats have a NUL or another low control byte in their header. */
+const BINARY_FILE_START = /^(?:%PDF-|[^]{0,31}[\0-\x08])/;
 const UNICODE_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 const SAMPLE_BLOCK_LENGTH = 128;
 
@@ -37,6 +39,7 @@ export function decodeCsv(bytes: Uint8Array): string {
     .analyse(sliceEncodingSample(bytes))
     .find(({ name }) => UNICODE_ENCODINGS.includes(name));
   const text = legacyHookDecode(bytes, match?.name ?? 'windows-1252');
-  if (text.includes('\0') || text.startsWith('%PDF-')) throw new CsvError({ code: 'not_text' });
-  return text;
+  if (BINARY_FILE_START.test(text)) throw new CsvError({ code: 'not_text' });
+  // Database exports pad text with NUL, which is invisible and which no record may hold.
+  return text.replaceAll('\0', '');
 }

@@ -77,12 +77,15 @@ export const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {
   ),
 };
 
-/** Drops case, accents, spacing, punctuation, Homebox's prefix and remarks such as "(USD)". */
+/**
+ * Drops case, accents, spacing, punctuation, Homebox's prefix and remarks such as "(USD)". It keeps
+ * delimiters, so that a line split by the wrong delimiter matches nothing.
+ */
 export function normalizeHeader(header: string): string {
-  return foldText(header)
-    .replace(/^\s*hb\.|\([^()]*\)/g, '')
+  return foldText(header.trim())
+    .replace(/^hb\.|\([^()]*\)/g, '')
     .replaceAll('#', 'number')
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/[^a-z0-9,;|\t]/g, '');
 }
 
 /** Returns the field that `header` names when it is read without the other columns. */

@@ -18,7 +18,7 @@ export function parseQuantityCell(text: string): number | QuantityProblem {
   if (text === '') return 1;
   if (PLAIN_QUANTITY.test(text)) return Number(text);
 
-  const number = text.replace(PIECE_MARKER, '');
+  const number = text.normalize('NFKC').replace(PIECE_MARKER, '');
   if (isAmbiguousNumber(number)) return 'ambiguous_quantity';
 
   for (const format of WHOLE_NUMBER_FORMATS) {

@@ -41,6 +41,8 @@ export type RejectionReason =
   | 'tag_too_long'
   | 'too_many_tags';
 
+const NO_VALUE_MARKER = /^(?:[-–—?]+|#?n\/?a|none|null|unknown|tbd)$/i;
+
 function findExceededLimit(row: ImportRow): RejectionReason | undefined {
   if (checkOptionalName(row.name)) return 'name_too_long';
   if (checkOptionalName(row.unitName) ?? checkOptionalName(row.areaName)) {
@@ -54,8 +56,8 @@ function findExceededLimit(row: ImportRow): RejectionReason | undefined {
 
 /** Returns null for a blank cell and undefined for text that is not a valid amount. */
 function parseValueCell(text: string): number | null | undefined {
-  if (text === '') return null;
-  const valueCents = parseMoney(text);
+  if (text === '' || NO_VALUE_MARKER.test(text)) return null;
+  const valueCents = parseMoney(text.normalize('NFKC'));
   return valueCents === undefined || checkValueCents(valueCents) ? undefined : valueCents;
 }
 

@@ -22,6 +22,11 @@ const SAMPLE_LENGTH = 8 * 1024;
 const MAX_HEADER_LENGTH = 60;
 const NAME_COLUMN_SCORE = 2;
 
+/** Text that was copied from a chat can be inside a Markdown code fence. Line numbers are kept. */
+function removeCodeFence(text: string): string {
+  return text.startsWith('```') ? text.replace(/^```.*|```\s*$/g, '') : text;
+}
+
 /** A header names the item or two other fields. Any other row scores 0. */
 function scoreHeader(cells: readonly string[]): number {
   const candidates = cells.filter((cell) => cell !== '' && cell.length <= MAX_HEADER_LENGTH);
@@ -62,7 +67,7 @@ export async function parseCsv(
   fileText: string,
   reportProgress: ReportProgress = ignoreProgress,
 ): Promise<CsvTable> {
-  const normalizedText = fileText.replace(/\r\r\n|\r\n?/g, '\n');
+  const normalizedText = removeCodeFence(fileText.replace(/\r\r\n|\r\n?/g, '\n'));
   const text = normalizedText.replace(DELIMITER_DECLARATION, '');
   if (!/\S/.test(text)) throw new CsvError({ code: 'empty' });
 
