@@ -30,7 +30,7 @@ function rankOccurrence(text: string, span: EntrySpan, cursor: TermCursor): numb
   if (startOffset > span.detailsEndOffset) return RANK_LOCATION;
   if (startOffset > span.nameEndOffset) return RANK_DETAILS;
   if (text[startOffset - 1] !== ' ') return RANK_NAME_INFIX;
-  return text[cursor.endOffset] === ' ' ? RANK_NAME_WORD : RANK_NAME_PREFIX;
+  return text[startOffset + cursor.matchLength] === ' ' ? RANK_NAME_WORD : RANK_NAME_PREFIX;
 }
 
 /** An entry ranks as its worst term, and a term as its first occurrence. */
