@@ -36,6 +36,7 @@ export const locationText = {
     'Things in a shared unit can only move within it. Select from one unit at a time.',
   storedIn: (unitName: string) => `Stored in ${unitName}`,
   notPlaced: 'Not on the map yet',
+  openContainer: (labelId: string) => `Open container ${labelId}`,
   showOnMap: 'Show on map',
   move: 'Move…',
   moveSubject: (name: string, quantity?: number) =>

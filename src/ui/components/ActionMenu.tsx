@@ -8,7 +8,7 @@ import { spacing } from '@/ui/theme';
 import { AppText } from './AppText';
 import type { IconComponent } from './Icon';
 import { IconButton } from './IconButton';
-import { ListRow } from './ListRow';
+import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 import type { Action } from './types';
 
@@ -16,6 +16,14 @@ export interface MenuAction extends Action {
   icon?: IconComponent;
   description?: string;
   isDestructive?: boolean;
+}
+
+export function ActionRow({
+  label,
+  description,
+  ...rowProps
+}: MenuAction & Pick<ListRowProps, 'hasChevron'>): ReactElement {
+  return <ListRow {...rowProps} title={label} subtitle={description} />;
 }
 
 interface ActionSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onClose'> {
@@ -32,12 +40,9 @@ export function ActionSheet({ message, actions, ...sheetProps }: ActionSheetProp
       {actions.map(
         (action) =>
           action && (
-            <ListRow
+            <ActionRow
               key={action.label}
-              icon={action.icon}
-              title={action.label}
-              subtitle={action.description}
-              isDestructive={action.isDestructive}
+              {...action}
               onPress={() => {
                 sheetProps.onClose();
                 action.onPress();

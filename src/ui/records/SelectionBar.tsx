@@ -31,7 +31,7 @@ export function SelectionBar({ selection, listSelectableIds }: SelectionBarProps
   const styles = useStyles();
   const inventory = useInventory();
   const { access } = useRepositories();
-  const deletion = useDeleteRecords(endSelection);
+  const deletion = useDeleteRecords({ onDeleted: endSelection });
   const [openSheet, setOpenSheet] = useState<'move' | 'tag'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 

@@ -1,0 +1,1 @@
+export { NameItemsScreen as default } from '@/ui/unsorted/NameItemsScreen';

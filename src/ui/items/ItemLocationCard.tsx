@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { Container, Item, RecordLocation } from '@/core/records';
+import { useInventory } from '@/hooks/useInventory';
+import { locationText } from '@/i18n/records';
+import { AppText, Button, ButtonRow, Card, Icon } from '@/ui/components';
+import { MiniMap } from '@/ui/map/MiniMap';
+import { routes } from '@/ui/navigation/routes';
+import { DirectionsText, LabelId, LocationLine, MovePicker } from '@/ui/records';
+import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from '@/ui/theme';
+
+interface ItemLocationCardProps {
+  item: Item;
+  location: RecordLocation;
+  canEdit: boolean;
+}
+
+export function ItemLocationCard({ item, location, canEdit }: ItemLocationCardProps): ReactElement {
+  const { unit, area, container } = location;
+  const areas = useInventory().listChildren(unit.id, 'area');
+  const [isMoving, setIsMoving] = useState(false);
+  return (
+    <Card>
+      <View style={styles.columns}>
+        <View style={styles.text}>
+          <AppText variant="caption" numberOfLines={2}>
+            {locationText.storedIn(unit.name)}
+          </AppText>
+          <LocationLine location={{ unit, area }} size="large" />
+          <DirectionsText location={location} />
+          {container && <ContainerLink container={container} />}
+        </View>
+        {area && (
+          <MiniMap unit={unit} areas={areas} highlightedAreaId={area.id} width={88} height={124} />
+        )}
+      </View>
+      {(area || canEdit) && (
+        <ButtonRow>
+          {area && (
+            <Button
+              variant="secondary"
+              label={locationText.showOnMap}
+              onPress={() => router.push(routes.unit(unit.id, item.id))}
+            />
+          )}
+          {canEdit && (
+            <Button
+              variant="secondary"
+              label={locationText.move}
+              onPress={() => setIsMoving(true)}
+            />
+          )}
+        </ButtonRow>
+      )}
+      <MovePicker isVisible={isMoving} records={[item]} onClose={() => setIsMoving(false)} />
+    </Card>
+  );
+}
+
+function ContainerLink({ container }: { container: Container }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={locationText.openContainer(container.labelId)}
+      onPress={() => router.push(routes.container(container.id))}
+      style={({ pressed }) => [styles.containerLink, pressed && styles.pressed]}
+    >
+      <LabelId text={container.labelId} size="medium" style={styles.labelId} />
+      {container.name !== '' && (
+        <AppText variant="secondary" numberOfLines={1} style={styles.containerName}>
+          {container.name}
+        </AppText>
+      )}
+      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  containerLink: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+  labelId: { maxWidth: '75%', flexShrink: 0 },
+  containerName: { flexShrink: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+});

@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+
+import { useInventory } from '@/hooks/useInventory';
+import { useRepositories } from '@/hooks/useRepositories';
+import { useUnitAccess } from '@/hooks/useUnitAccess';
+import { photoText } from '@/i18n/photos';
+import { ActionSheet, Icon, SectionHeading, showToast } from '@/ui/components';
+import { routes } from '@/ui/navigation/routes';
+import { PhotoThumbnail } from '@/ui/records';
+import { createThemedStyles, PRESSED_OPACITY, radii, spacing, useTheme } from '@/ui/theme';
+
+import { PhotoPickerNotice } from './PhotoPickerNotice';
+import { usePhotoPicker, type PhotoPicker } from './usePhotoPicker';
+
+const TILE_SIZE = 80;
+const MAX_PHOTOS_PER_PICK = 10;
+
+interface PhotoSectionProps {
+  /** The id of an item or a container. */
+  recordId: string;
+  unitId: string;
+}
+
+export function PhotoSection({ recordId, unitId }: PhotoSectionProps): ReactElement | null {
+  const styles = useStyles();
+  const repositories = useRepositories();
+  const { canEdit } = useUnitAccess(recordId);
+  const photos = useInventory().listChildren(recordId, 'photo');
+  const picker = usePhotoPicker({
+    unitId,
+    maxPhotoCount: MAX_PHOTOS_PER_PICK,
+    onPicked: async (pickedPhotos) => {
+      await repositories.photos.addPhotos(recordId, pickedPhotos);
+      showToast({ message: photoText.added(pickedPhotos.length) });
+    },
+  });
+
+  if (!canEdit && photos.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <SectionHeading title={photoText.photos} />
+      <View style={styles.tiles}>
+        {photos.map(({ id }, index) => (
+          <Pressable
+            key={id}
+            role="button"
+            aria-label={photoText.position(index, photos.length)}
+            onPress={() => router.push(routes.photo(id))}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <PhotoThumbnail photoId={id} size={TILE_SIZE} />
+          </Pressable>
+        ))}
+        {canEdit && <AddPhotoTile picker={picker} />}
+      </View>
+      <PhotoPickerNotice picker={picker} />
+    </View>
+  );
+}
+
+function AddPhotoTile({
+  picker: { pickPhotos, isPicking },
+}: {
+  picker: PhotoPicker;
+}): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={isPicking ? photoText.preparing : photoText.addPhoto}
+        disabled={isPicking}
+        onPress={() => setIsSheetOpen(true)}
+        style={({ pressed }) => [styles.addTile, pressed && styles.pressed]}
+      >
+        {isPicking ? (
+          <ActivityIndicator aria-hidden color={colors.textSecondary} />
+        ) : (
+          <Icon icon={Plus} size={32} color="textSecondary" />
+        )}
+      </Pressable>
+      <ActionSheet
+        isVisible={isSheetOpen}
+        title={photoText.addPhoto}
+        onClose={() => setIsSheetOpen(false)}
+        actions={[
+          { label: photoText.takePhoto, icon: Camera, onPress: () => pickPhotos('camera') },
+          {
+            label: photoText.chooseFromGallery,
+            icon: Images,
+            onPress: () => pickPhotos('gallery'),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  section: { gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  addTile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+}));
