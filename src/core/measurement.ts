@@ -1,7 +1,14 @@
+import { parseDecimal } from './numberInput';
+
 export const LENGTH_UNITS = ['feet', 'metres'] as const;
 
 /** The unit in which lengths are typed and displayed. Records always hold feet. */
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
+
+export interface LengthRange {
+  minFt: number;
+  maxFt: number;
+}
 
 const METRES_PER_FOOT = 0.3048;
 const DISPLAY_STEPS_PER_UNIT = 100;
@@ -36,4 +43,20 @@ export function resolveTypedLength(
     exactLengthsFt.find((exact) => convertToDisplayLength(exact, lengthUnit) === typedLength) ??
     convertToFeet(typedLength, lengthUnit)
   );
+}
+
+/** The text of a form field that holds `lengthFt`. */
+export function formatLengthInput(lengthFt: number, lengthUnit: LengthUnit): string {
+  return String(convertToDisplayLength(lengthFt, lengthUnit));
+}
+
+/** Parses a form field to feet. Returns NaN unless `text` is a length within the range. */
+export function parseLength(
+  text: string,
+  lengthUnit: LengthUnit,
+  { minFt, maxFt }: LengthRange,
+  storedFt = minFt,
+): number {
+  const lengthFt = resolveTypedLength(parseDecimal(text), lengthUnit, [storedFt, minFt, maxFt]);
+  return lengthFt >= minFt && lengthFt <= maxFt ? lengthFt : NaN;
 }

@@ -1,4 +1,4 @@
-import { convertToDisplayLength, type LengthUnit } from '@/core/measurement';
+import { convertToDisplayLength, type LengthRange, type LengthUnit } from '@/core/measurement';
 
 export const LENGTH_UNIT_SYMBOLS: Record<LengthUnit, string> = { feet: 'ft', metres: 'm' };
 
@@ -10,4 +10,9 @@ export function formatLength(lengthFt: number, lengthUnit: LengthUnit): string {
 export function formatSize(widthFt: number, lengthFt: number, lengthUnit: LengthUnit): string {
   'worklet';
   return `${convertToDisplayLength(widthFt, lengthUnit)} × ${formatLength(lengthFt, lengthUnit)}`;
+}
+
+export function describeLengthRange({ minFt, maxFt }: LengthRange, lengthUnit: LengthUnit): string {
+  const min = convertToDisplayLength(minFt, lengthUnit);
+  return `Enter a number from ${min} to ${formatLength(maxFt, lengthUnit)}.`;
 }

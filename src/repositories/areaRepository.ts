@@ -1,15 +1,22 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Area, AreaFields } from '@/core/records';
+import type { AreaChange, AreaDeletion } from '@/core/layout/layoutDraft';
+import type { Area } from '@/core/records';
 
+import { applyDeletion, revertDeletion, type Deletion } from './deletions';
 import type { RecordFactory } from './recordFactory';
-import type { RunWrite } from './recordWriter';
+import type { RecordWriter, RunWrite, Undo } from './recordWriter';
 import { assertValidLayout } from './validation';
 
-export interface AreaChange {
-  /** The area as the user saw it before editing. Omitted for a new area. */
-  original?: Area;
-  values: AreaFields;
+interface AreaUpdate {
+  before: Area;
+  after: Area;
+}
+
+interface LayoutWrite {
+  newAreas: readonly Area[];
+  updates: readonly AreaUpdate[];
+  deletions: readonly AreaDeletion[];
 }
 
 export class AreaRepository {
@@ -18,34 +25,53 @@ export class AreaRepository {
     private readonly factory: RecordFactory,
   ) {}
 
-  /** Creates and updates areas in one commit. Returns them in the order of `changes`. */
-  saveAreas(unitId: string, changes: readonly AreaChange[]): Promise<Area[]> {
-    return this.runWrite((writer) => {
-      const savedAreas: Area[] = [];
-      const newAreas: Area[] = [];
-      const movedAreas: Area[] = [];
+  /** Creates, updates and deletes areas in one commit. */
+  async saveAreas(
+    unitId: string,
+    changes: readonly AreaChange[],
+    deletions: readonly AreaDeletion[] = [],
+  ): Promise<Undo> {
+    const newAreas = changes
+      .filter(({ original }) => !original)
+      .map(({ values }) => this.factory.createArea(unitId, values));
+    const updates = changes.flatMap(({ original, values: { name, bounds, color } }) =>
+      original ? { before: original, after: { ...original, name, bounds, color } } : [],
+    );
+    const deletion = await this.runWrite((writer) =>
+      writeLayout(writer, unitId, { newAreas, updates, deletions }),
+    );
 
-      for (const { original, values } of changes) {
-        const { name, bounds, color } = values;
-        const area = original
-          ? { ...original, name, bounds, color }
-          : this.factory.createArea(unitId, values);
-        savedAreas.push(area);
-        if (!original) {
-          newAreas.push(area);
-        } else if (!isEqual(area, original)) {
-          writer.updateRecord(original, area);
-          if (!isEqual(bounds, original.bounds)) movedAreas.push(area);
-        }
-      }
-
-      writer.insertUnder(unitId, newAreas);
-      assertValidLayout(
-        writer.requireRecordOfType('unit', unitId),
-        [...movedAreas, ...newAreas],
-        writer.inventory.listChildren(unitId, 'area'),
-      );
-      return savedAreas;
-    });
+    const inverse: LayoutWrite = {
+      newAreas: [],
+      updates: updates.map(({ before, after }) => ({ before: after, after: before })),
+      deletions: newAreas.map(({ id }) => ({ areaId: id, keepContents: true })),
+    };
+    // The first commit frees the floor that the deleted areas return to.
+    return async () => {
+      await this.runWrite((writer) => writeLayout(writer, unitId, inverse));
+      await this.runWrite((writer) => revertDeletion(writer, deletion));
+    };
   }
+}
+
+/** Skips the areas that another device has deleted meanwhile. */
+function writeLayout(writer: RecordWriter, unitId: string, layout: LayoutWrite): Deletion {
+  const { getRecord, listChildren } = writer.inventory;
+  const updates = layout.updates.filter(({ before }) => getRecord(before.id));
+  const deletions = layout.deletions
+    .filter(({ areaId }) => getRecord(areaId))
+    .map(({ areaId, keepContents }) => applyDeletion(writer, [areaId], keepContents));
+  for (const { before, after } of updates) writer.updateRecord(before, after);
+  writer.insertUnder(unitId, layout.newAreas);
+
+  const deletedIds = deletions.flatMap(({ recordIds }) => recordIds);
+  const movedAreas = updates
+    .filter(({ before, after }) => !isEqual(before.bounds, after.bounds))
+    .map(({ after }) => after);
+  assertValidLayout(
+    writer.requireRecordOfType('unit', unitId),
+    [...movedAreas, ...layout.newAreas],
+    listChildren(unitId, 'area').filter(({ id }) => !deletedIds.includes(id)),
+  );
+  return { recordIds: deletedIds, moves: deletions.flatMap(({ moves }) => moves) };
 }

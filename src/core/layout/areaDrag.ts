@@ -25,6 +25,11 @@ const SPAN_HANDLES: Record<DragHandle, Record<keyof Point, SpanHandle>> = {
   bottomRight: { x: 'end', y: 'end' },
 };
 
+export function areBoundsEqual(a: Bounds, b: Bounds): boolean {
+  'worklet';
+  return a.x === b.x && a.y === b.y && a.w === b.w && a.h === b.h;
+}
+
 export function getCornerPoint({ x, y, w, h }: Bounds, corner: Corner): Point {
   'worklet';
   const handles = SPAN_HANDLES[corner];

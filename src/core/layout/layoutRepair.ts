@@ -1,7 +1,6 @@
 import { hasMinimumArea } from '../layoutRules';
-import { compareKeys } from '../naturalOrder';
-import type { Area, Bounds } from '../records';
-import type { Floor } from './floor';
+import type { Bounds } from '../records';
+import type { Floor, PlacedArea } from './floor';
 import { findNearestFreeBounds, shrinkSide } from './freeFloor';
 import { isValidPlacement } from './placement';
 
@@ -31,16 +30,17 @@ function findNearestValidBounds(
 }
 
 /**
- * Returns new bounds for the areas that overlap or lie outside the unit, except those for which no
- * floor is left. Of two overlapping areas the newer one moves, so every device proposes the same.
+ * Returns the areas that overlap or lie outside the unit with their nearest valid bounds, except
+ * those for which no floor is left. Of two overlapping areas, the smaller one moves.
  */
-export function proposeLayoutRepair(floor: Floor, areas: readonly Area[]): Area[] {
-  const oldestFirst = [...areas].sort((a, b) =>
-    compareKeys(a.createdAt + a.id, b.createdAt + b.id),
-  );
+export function proposeLayoutRepair<Area extends PlacedArea>(
+  floor: Floor,
+  areas: readonly Area[],
+): Area[] {
+  const largestFirst = [...areas].sort(({ bounds: a }, { bounds: b }) => b.w * b.h - a.w * a.h);
   const validAreas: Area[] = [];
   const invalidAreas: Area[] = [];
-  for (const area of oldestFirst) {
+  for (const area of largestFirst) {
     (isValidPlacement(floor, validAreas, area) ? validAreas : invalidAreas).push(area);
   }
 

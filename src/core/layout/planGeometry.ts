@@ -1,11 +1,15 @@
 import type { Bounds } from '../records';
 import { getDoorBounds, getFloorBounds, type Floor } from './floor';
 import { ceilToGrid, clamp } from './snapping';
-import { toScreenBounds, type Viewport } from './viewport';
+import { toScreenBounds, type MapFrame, type Size, type Viewport } from './viewport';
 
 /** Grid lines are thinned until they are at least this many points apart. */
 const MIN_GRID_SPACING = 8;
 const GRID_MULTIPLES = [1, 2, 5, 10, 20, 50, 100];
+/** Points drawn beyond each edge of the view, so that a pan shows no blank strip. */
+const OVERSCAN = 160;
+/** A drawing is enlarged up to this factor before it is redrawn. */
+const MAX_MAGNIFICATION = 1.6;
 
 /** Moves every edge inward by `distance`, or outward if it is negative. */
 export function insetBounds({ x, y, w, h }: Bounds, distance: number): Bounds {
@@ -21,6 +25,24 @@ export function clipBounds(bounds: Bounds, clip: Bounds): Bounds {
   const right = clamp(bounds.x + bounds.w, x, clip.x + clip.w);
   const bottom = clamp(bounds.y + bounds.h, y, clip.y + clip.h);
   return { x, y, w: right - x, h: bottom - y };
+}
+
+/** The screen rectangle to draw for a view of this size. */
+export function getDrawingClip({ width, height }: Size): Bounds {
+  'worklet';
+  return insetBounds({ x: 0, y: 0, w: width, h: height }, -OVERSCAN);
+}
+
+/** Whether a drawing made for `drawn` is blurred, or about to leave a gap, when shown at `live`. */
+export function needsRedraw(frame: MapFrame, drawn: Viewport, live: Viewport): boolean {
+  'worklet';
+  const ratio = drawn.scale / live.scale;
+  const left = drawn.offsetX - live.offsetX * ratio;
+  const top = drawn.offsetY - live.offsetY * ratio;
+  const right = left + frame.width * ratio;
+  const bottom = top + frame.height * ratio;
+  const usedOverscan = Math.max(-left, -top, right - frame.width, bottom - frame.height);
+  return usedOverscan > OVERSCAN / 2 || ratio < 1 / MAX_MAGNIFICATION;
 }
 
 function listLinePositions(origin: number, spacing: number, start: number, size: number): number[] {

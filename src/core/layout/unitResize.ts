@@ -8,7 +8,7 @@ export interface UnitResize<Area extends PlacedArea> {
   /** The requested floor, with the grid that the areas were snapped to. */
   floor: Floor;
   isGridRefined: boolean;
-  areas: Area[];
+  areas: (Area & { oldBounds: Bounds })[];
   /** The resize may be saved only when this is empty. */
   problems: LayoutProblem[];
 }
@@ -49,6 +49,7 @@ export function planUnitResize<Area extends PlacedArea>(
   const floor = isGridRefined ? { ...newFloor, gridFt: LIMITS.minGridFt } : newFloor;
   const scaledAreas = areas.map((area) => ({
     ...area,
+    oldBounds: area.bounds,
     bounds: snapBounds(floor, scaleBounds(area.bounds, scale)),
   }));
   return {

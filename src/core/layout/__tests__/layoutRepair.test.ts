@@ -11,7 +11,6 @@ import {
 } from './layoutArbitraries';
 
 const floor = buildFloor();
-const NEWER = { createdAt: '2027-02-01T00:00:00.000Z' };
 
 test('proposes nothing for a valid layout', () => {
   expect(proposeLayoutRepair(floor, [buildAreaAt(0, 0, 5, 5), buildAreaAt(5, 0, 5, 5)])).toEqual(
@@ -19,11 +18,11 @@ test('proposes nothing for a valid layout', () => {
   );
 });
 
-test('moves the newer of two overlapping areas to the nearest free position', () => {
-  const newerArea = buildAreaAt(3, 0, 4, 4, NEWER);
+test('moves the smaller of two overlapping areas to the nearest free position', () => {
+  const smallerArea = buildAreaAt(3, 0, 3, 3);
 
-  expect(proposeLayoutRepair(floor, [newerArea, buildAreaAt(0, 0, 4, 4)])).toEqual([
-    { ...newerArea, bounds: { x: 4, y: 0, w: 4, h: 4 } },
+  expect(proposeLayoutRepair(floor, [smallerArea, buildAreaAt(0, 0, 4, 4)])).toEqual([
+    { ...smallerArea, bounds: { x: 4, y: 0, w: 3, h: 3 } },
   ]);
 });
 
@@ -34,13 +33,13 @@ test('moves an area from outside the unit to the nearest wall', () => {
 });
 
 test('shrinks an area that fits nowhere at its size', () => {
-  const areas = [buildAreaAt(0, 0, 10, 7), buildAreaAt(0, 5, 4, 4, NEWER)];
+  const areas = [buildAreaAt(0, 0, 10, 7), buildAreaAt(0, 5, 4, 4)];
 
   expect(proposeLayoutRepair(floor, areas)[0].bounds).toEqual({ x: 0, y: 7, w: 3, h: 3 });
 });
 
 test('leaves an area in place when the floor is full', () => {
-  const areas = [buildAreaAt(0, 0, 10, 10), buildAreaAt(0, 0, 4, 4, NEWER)];
+  const areas = [buildAreaAt(0, 0, 10, 10), buildAreaAt(0, 0, 4, 4)];
 
   expect(proposeLayoutRepair(floor, areas)).toEqual([]);
 });

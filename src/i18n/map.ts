@@ -1,0 +1,102 @@
+import type { LayoutProblem } from '@/core/layoutRules';
+import type { LengthUnit } from '@/core/measurement';
+import type { AREA_COLORS } from '@/core/records';
+
+import { formatCount } from './counts';
+
+const MIN_AREA_TEXT: Record<LengthUnit, string> = { feet: '1 sq ft', metres: '0.093 m²' };
+
+export const mapText = {
+  map: 'Map',
+  door: 'Door',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showWholeUnit: 'Show the whole unit',
+  needsFixing: 'Needs fixing',
+  itemCount: (count: number) => (count === 0 ? 'No items' : formatCount(count, 'item')),
+  layoutProblem: (count: number) =>
+    count === 1
+      ? '1 area no longer fits. The layout was changed on two devices.'
+      : `${count} areas overlap or no longer fit. The layout was changed on two devices.`,
+  fixLayout: 'Fix layout',
+  addArea: 'Add area',
+  editArea: 'Edit area',
+  deleteArea: 'Delete area',
+  editLayout: 'Edit layout',
+};
+
+export const unitMapText = {
+  search: 'Search this unit',
+  expandList: 'Expand the list',
+  collapseList: 'Show the map',
+  addContainer: 'Add container',
+  addItem: 'Add item',
+  emptyTitle: 'No areas yet',
+  emptyMessage: 'Add one for each shelf, stack or corner.',
+  emptyViewOnlyMessage: 'This unit hasn’t been mapped.',
+  areaActions: (name: string) => `Actions for ${name}`,
+  showContents: (labelId: string) => `Show the contents of ${labelId}`,
+  hideContents: (labelId: string) => `Hide the contents of ${labelId}`,
+  totalValue: (amount: string) => `Total value ${amount}`,
+  tagValue: (amount: string) => `Value with this tag ${amount}`,
+  noTags: 'No item here has a tag yet.',
+  closeFilter: 'Close the tag filter',
+  bulkContainers: 'Add many containers',
+  rapidCapture: 'Rapid capture',
+  listEntry: 'Type a list',
+  scanToPlace: 'Scan to place',
+  chooseScanArea: 'Where do the boxes go?',
+  printLabels: 'Print labels',
+  report: 'Report',
+  export: 'Export',
+  sharing: 'Sharing',
+};
+
+export const layoutEditorText = {
+  emptyTitle: 'No areas yet',
+  emptyHint: 'Add a shelf, stack or corner',
+  noSelectionTitle: 'Choose an area',
+  noSelectionHint: 'Or drag one to move it',
+  areaSummary: (size: string, grid: string) => `${size} · snaps to ${grid}`,
+  editAreaNamed: (name: string) => `Edit ${name}`,
+  noFreeFloor: 'There is no free floor left. Make another area smaller first.',
+  repairProposed: (count: number) =>
+    `Moved ${formatCount(count, 'area')} to the nearest free floor. Tap Done to keep this.`,
+  saved: 'Layout saved',
+  newArea: 'New area',
+  name: 'Name',
+  namePlaceholder: 'Back shelves',
+  color: 'Color',
+  width: 'Width',
+  length: 'Length',
+  fromLeft: 'From the left',
+  fromTop: 'From the top',
+  add: 'Add',
+  apply: 'Apply',
+};
+
+export const AREA_COLOR_NAMES: Record<(typeof AREA_COLORS)[number], string> = {
+  '#5B8DEF': 'Blue',
+  '#2E9E4F': 'Green',
+  '#E4572E': 'Orange',
+  '#B15BEF': 'Purple',
+  '#E0A800': 'Yellow',
+  '#0F9BB0': 'Teal',
+};
+
+export function describeLayoutProblem(
+  problem: LayoutProblem,
+  areas: readonly { id: string; name: string }[],
+  lengthUnit: LengthUnit,
+): string {
+  const quoteName = (areaId: string): string => `“${areas.find(({ id }) => id === areaId)?.name}”`;
+  const name = quoteName(problem.areaId);
+  switch (problem.code) {
+    case 'overlap':
+      return `${name} would overlap ${quoteName(problem.otherAreaId)}.`;
+    case 'outside_unit':
+      return `${name} would go through a wall.`;
+    case 'too_small':
+      return `${name} would be smaller than ${MIN_AREA_TEXT[lengthUnit]}.`;
+  }
+}

@@ -1,0 +1,149 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ContainerRow, GroupRow, ItemRow } from '@/core/areaList';
+import { useUnitAccess } from '@/hooks/useUnitAccess';
+import { STACK_POSITION_NAMES } from '@/i18n/directions';
+import { unitMapText } from '@/i18n/map';
+import { describeContents, recordText } from '@/i18n/records';
+import { AppText, CheckboxRow, Icon, IconButton, ListRow } from '@/ui/components';
+import { routes } from '@/ui/navigation/routes';
+import { AreaDot, LabelId, RecordRow, type Selection } from '@/ui/records';
+import { MIN_TOUCH_TARGET, spacing } from '@/ui/theme';
+
+import { AreaMenu } from './AreaMenu';
+
+const CHEVRON_SIZE = 24;
+/** Aligns the contents of an area with its name. */
+const CHILD_INDENT = 40;
+
+interface RowProps<Row> {
+  row: Row;
+  isHighlighted: boolean;
+  selection: Selection;
+  onToggle: (row: GroupRow | ContainerRow) => void;
+}
+
+export function GroupListRow({
+  row,
+  isHighlighted,
+  selection,
+  onToggle,
+}: RowProps<GroupRow>): ReactElement {
+  const area = row.record.type === 'area' ? row.record : undefined;
+  const hasMenu = area && isHighlighted && !selection.isActive;
+  return (
+    <View>
+      <ListRow
+        aria-expanded={row.isExpanded}
+        isSelected={isHighlighted}
+        onPress={() => onToggle(row)}
+        leading={<AreaDot color={area?.color} />}
+        title={
+          <View style={hasMenu && styles.besideMenu}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {area?.name ?? recordText.unsorted}
+            </AppText>
+            <AppText variant="secondary">{describeContents({ ...row, areaCount: 0 })}</AppText>
+          </View>
+        }
+        trailing={<Icon icon={row.isExpanded ? ChevronDown : ChevronRight} size={CHEVRON_SIZE} />}
+      />
+      {hasMenu && (
+        <View style={[styles.accessory, styles.menu]}>
+          <AreaMenu area={area} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The row opens the container; its chevron lists the contents in place. */
+export function ContainerListRow({
+  row,
+  isHighlighted,
+  selection,
+  onToggle,
+}: RowProps<ContainerRow>): ReactElement {
+  const { id, labelId, name, stackPosition } = row.record;
+  const { canEdit } = useUnitAccess(id);
+  const isChecked = selection.selectedIds.has(id);
+  const toggleSelection = (): void => selection.toggleId(id);
+  const details = [
+    stackPosition && STACK_POSITION_NAMES[stackPosition],
+    describeContents({ areaCount: 0, containerCount: 0, itemCount: row.itemCount }),
+  ];
+  const rowProps = {
+    testID: 'container-row',
+    style: [styles.child, styles.container],
+    leading: <LabelId text={labelId} style={styles.label} />,
+    title: name !== '' && (
+      <AppText variant="bodyStrong" numberOfLines={2}>
+        {name}
+      </AppText>
+    ),
+    subtitle: details.filter(Boolean).join(' · '),
+  };
+
+  return (
+    <View>
+      {selection.isActive ? (
+        <CheckboxRow
+          {...rowProps}
+          isChecked={isChecked}
+          isSelected={isChecked}
+          onChange={toggleSelection}
+        />
+      ) : (
+        <ListRow
+          {...rowProps}
+          isSelected={isHighlighted}
+          onPress={() => router.push(routes.container(id))}
+          onLongPress={canEdit ? toggleSelection : undefined}
+        />
+      )}
+      {row.itemCount > 0 && (
+        <View style={styles.accessory}>
+          <IconButton
+            icon={row.isExpanded ? ChevronDown : ChevronRight}
+            label={(row.isExpanded ? unitMapText.hideContents : unitMapText.showContents)(labelId)}
+            onPress={() => onToggle(row)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ItemListRow({ row, isHighlighted, selection }: RowProps<ItemRow>): ReactElement {
+  return (
+    <RecordRow
+      record={row.record}
+      detail="none"
+      selection={selection}
+      isHighlighted={isHighlighted}
+      style={[styles.item, row.isInContainer ? styles.grandchild : styles.child]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  child: { paddingLeft: CHILD_INDENT },
+  grandchild: { paddingLeft: CHILD_INDENT + spacing.lg },
+  container: { paddingRight: MIN_TOUCH_TARGET },
+  item: { paddingVertical: spacing.sm },
+  label: { maxWidth: '45%' },
+  // A sibling of the row, because a button nested in a button is hidden from screen readers.
+  accessory: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: spacing.xs,
+    justifyContent: 'center',
+  },
+  menu: { right: MIN_TOUCH_TARGET },
+  besideMenu: { marginRight: MIN_TOUCH_TARGET - spacing.sm },
+});

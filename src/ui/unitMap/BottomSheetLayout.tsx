@@ -1,0 +1,136 @@
+import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Pressable, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { clamp } from '@/core/layout/snapping';
+import type { UnitSize } from '@/core/layoutRules';
+import { unitMapText } from '@/i18n/map';
+import { MAP_PADDING } from '@/ui/map/useMapViewport';
+import { createThemedStyles, PRESSED_OPACITY, radii } from '@/ui/theme';
+
+const HANDLE_HEIGHT = 32;
+const MIN_SHEET_RATIO = 0.32;
+const MAX_SHEET_RATIO = 0.55;
+/** The sheet counts as raised once it has travelled this share of the way up. */
+const RAISED_INDEX = 0.02;
+
+interface BottomSheetLayoutProps {
+  unitSize: UnitSize;
+  map: ReactNode;
+  list: ReactNode;
+}
+
+/** The list rests on the height that the unit's proportions leave, and can cover the map. */
+export function BottomSheetLayout({ unitSize, map, list }: BottomSheetLayoutProps): ReactElement {
+  const styles = useStyles();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const floorHeight = ((width - 2 * MAP_PADDING) * unitSize.lengthFt) / unitSize.widthFt;
+  const restingHeight = Math.round(
+    clamp(
+      height - floorHeight - 2 * MAP_PADDING,
+      height * MIN_SHEET_RATIO,
+      height * MAX_SHEET_RATIO,
+    ),
+  );
+  const snapPoints = useMemo(() => [restingHeight, height], [restingHeight, height]);
+
+  return (
+    <View
+      testID="map-layout"
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      style={styles.layout}
+    >
+      {height > 0 && (
+        <>
+          <View style={{ height: height - restingHeight }}>{map}</View>
+          {/* Content panning is off, because it locks the list's scrolling in a resting sheet. */}
+          <BottomSheet
+            snapPoints={snapPoints}
+            animateOnMount={false}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+          >
+            <SheetContent restingHeight={restingHeight} raisedHeight={height}>
+              {list}
+            </SheetContent>
+          </BottomSheet>
+        </>
+      )}
+    </View>
+  );
+}
+
+function useIsSheetRaised(): boolean {
+  const { animatedIndex } = useBottomSheet();
+  const [isRaised, setIsRaised] = useState(false);
+  useAnimatedReaction(
+    () => animatedIndex.get() > RAISED_INDEX,
+    (isNowRaised, wasRaised) => {
+      if (isNowRaised !== (wasRaised ?? false)) scheduleOnRN(setIsRaised, isNowRaised);
+    },
+  );
+  return isRaised;
+}
+
+interface SheetContentProps extends PropsWithChildren {
+  restingHeight: number;
+  raisedHeight: number;
+}
+
+/** Bounds the list to the visible part of the sheet, so every row can scroll into view. */
+function SheetContent({ restingHeight, raisedHeight, children }: SheetContentProps): ReactElement {
+  const sheetHeight = useIsSheetRaised() ? raisedHeight : restingHeight;
+  return <View style={{ height: sheetHeight - HANDLE_HEIGHT }}>{children}</View>;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  const { collapse, expand } = useBottomSheet();
+  const isRaised = useIsSheetRaised();
+  return (
+    <Pressable
+      role="button"
+      aria-label={isRaised ? unitMapText.collapseList : unitMapText.expandList}
+      onPress={() => (isRaised ? collapse() : expand())}
+      style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
+    >
+      <View style={styles.indicator} />
+    </Pressable>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents="none" style={[style, useStyles().background]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  layout: { flex: 1, overflow: 'hidden' },
+  background: {
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY },
+  indicator: {
+    width: 40,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
+}));

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { Unit } from '@/core/records';
+import { useInventory } from '@/hooks/useInventory';
+import { useUnitAccess } from '@/hooks/useUnitAccess';
+import { mapText } from '@/i18n/map';
+import { LayoutProblemBanner } from '@/ui/map/LayoutProblemBanner';
+import { MapCanvas } from '@/ui/map/MapCanvas';
+import { useInvalidAreaIds } from '@/ui/map/useInvalidAreaIds';
+import { useMapViewport } from '@/ui/map/useMapViewport';
+import { routes } from '@/ui/navigation/routes';
+
+import type { AreaListState } from './useAreaList';
+
+export function UnitMap({ unit, list }: { unit: Unit; list: AreaListState }): ReactElement {
+  const inventory = useInventory();
+  const { canEdit } = useUnitAccess(unit.id);
+  const areas = inventory.listChildren(unit.id, 'area');
+  const invalidAreaIds = useInvalidAreaIds(unit, areas);
+  const mapViewport = useMapViewport(unit, list.focusedBounds);
+  const openLayoutRepair = (): void => router.push(routes.editLayout(unit.id, { action: 'fix' }));
+
+  return (
+    <>
+      <LayoutProblemBanner
+        invalidAreaCount={invalidAreaIds.size}
+        onFix={canEdit ? openLayoutRepair : undefined}
+      />
+      <MapCanvas
+        mapViewport={mapViewport}
+        areas={areas.map((area) => ({
+          ...area,
+          detail: mapText.itemCount(inventory.getTotals(area.id).itemCount),
+          isInvalid: invalidAreaIds.has(area.id),
+        }))}
+        selectedAreaId={list.activeLocation.area?.id}
+        onSelectArea={list.selectMapArea}
+      />
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Unit } from '@/core/records';
+import { useInventory } from '@/hooks/useInventory';
+import { useUnitAccess } from '@/hooks/useUnitAccess';
+import { mapText, unitMapText } from '@/i18n/map';
+import { recordText } from '@/i18n/records';
+import { Chip, IconButton, Screen } from '@/ui/components';
+import { routes } from '@/ui/navigation/routes';
+import { MissingRecordScreen, SelectionBar, useSelection, useTagFilter } from '@/ui/records';
+import { useIsWideLayout } from '@/ui/theme';
+
+import { AddActionsBar } from './AddActionsBar';
+import { AreaList } from './AreaList';
+import { AreaListFooter } from './AreaListFooter';
+import { BottomSheetLayout } from './BottomSheetLayout';
+import { SideBySideLayout } from './SideBySideLayout';
+import { TagFilterBar } from './TagFilterBar';
+import { UnitMap } from './UnitMap';
+import { UnitMenu } from './UnitMenu';
+import { useAreaList } from './useAreaList';
+
+interface UnitMapScreenProps {
+  unitId: string;
+  /** The id of any record in the unit. */
+  highlightId?: string;
+}
+
+export function UnitMapScreen({ unitId, highlightId = unitId }: UnitMapScreenProps): ReactElement {
+  const unit = useInventory().getRecordOfType('unit', unitId);
+  if (!unit) return <MissingRecordScreen />;
+  return <UnitBrowser key={highlightId} unit={unit} highlightId={highlightId} />;
+}
+
+function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string }): ReactElement {
+  const inventory = useInventory();
+  const isWide = useIsWideLayout();
+  const { canEdit } = useUnitAccess(unit.id);
+  const selection = useSelection();
+
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const filterableItems = useMemo(
+    () =>
+      isFilterOpen
+        ? inventory.listDescendants(unit.id).filter((record) => record.type === 'item')
+        : [],
+    [inventory, unit.id, isFilterOpen],
+  );
+  const tagFilter = useTagFilter(filterableItems);
+  const list = useAreaList(unit, highlightId, tagFilter.selectedTag);
+
+  // A filtered container also holds items without the tag, so "Select all" leaves it out.
+  const listSelectableIds = (): string[] =>
+    list.rows
+      .filter(({ type }) => type === 'item' || (type === 'container' && !tagFilter.selectedTag))
+      .map(({ record }) => record.id);
+
+  const map = <UnitMap unit={unit} list={list} />;
+  const areaList = (
+    <>
+      {isFilterOpen && <TagFilterBar {...tagFilter} onClose={() => setIsFilterOpen(false)} />}
+      <AreaList list={list} selection={selection} footer={<AreaListFooter unitId={unit.id} />} />
+    </>
+  );
+  const editBar = selection.isActive ? (
+    <SelectionBar selection={selection} listSelectableIds={listSelectableIds} />
+  ) : (
+    <AddActionsBar location={list.activeLocation} />
+  );
+
+  return (
+    <Screen
+      layout="fullWidth"
+      title={unit.name}
+      footer={canEdit && !isWide && editBar}
+      actions={
+        <>
+          {!canEdit && (
+            <View>
+              <Chip icon={Eye} label={recordText.viewOnly} />
+            </View>
+          )}
+          <IconButton
+            icon={Search}
+            label={unitMapText.search}
+            onPress={() => router.push(routes.unitSearch(unit.id))}
+          />
+          {canEdit && (
+            <IconButton
+              icon={PencilRuler}
+              label={mapText.editLayout}
+              onPress={() => router.push(routes.editLayout(unit.id))}
+            />
+          )}
+          <UnitMenu
+            location={list.activeLocation}
+            onSelect={() => selection.selectIds([])}
+            onFilter={() => setIsFilterOpen(true)}
+          />
+        </>
+      }
+    >
+      {isWide ? (
+        <SideBySideLayout map={map} list={areaList} actionBar={canEdit && editBar} />
+      ) : (
+        <BottomSheetLayout unitSize={unit} map={map} list={areaList} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Users from 'lucide-react-native/icons/users';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getFloorCoverage } from '@/core/layout/floor';
+import { clamp } from '@/core/layout/snapping';
+import type { Unit } from '@/core/records';
+import { unitGrantsDocument } from '@/db/documents';
+import { useInventory } from '@/hooks/useInventory';
+import { usePreferences } from '@/hooks/usePreferences';
+import { useRecordStore } from '@/hooks/useRecordStore';
+import { useStoreDocument } from '@/hooks/useStoreDocument';
+import { formatSize } from '@/i18n/measurement';
+import { unitsText } from '@/i18n/units';
+import { AppText, Chip, ListRow, RowGroup } from '@/ui/components';
+import { MiniMap } from '@/ui/map/MiniMap';
+import { routes } from '@/ui/navigation/routes';
+import { spacing } from '@/ui/theme';
+
+const MAP_WIDTH = 82;
+const MIN_MAP_HEIGHT = 64;
+const MAX_MAP_HEIGHT = 110;
+
+export function UnitCard({ unit }: { unit: Unit }): ReactElement {
+  const { lengthUnit } = usePreferences();
+  const store = useRecordStore();
+  const inventory = useInventory();
+  const grant = useStoreDocument(unitGrantsDocument)[unit.id];
+  const isDeviceOnly = useSyncExternalStore(
+    store.subscribe,
+    () => store.getEntry(unit.id)?.rejectionReason === 'plan_limit',
+  );
+
+  const areas = inventory.listChildren(unit.id, 'area');
+  const size = formatSize(unit.widthFt, unit.lengthFt, lengthUnit);
+  const proportionalHeight = Math.round((MAP_WIDTH * unit.lengthFt) / unit.widthFt);
+  const mapHeight = clamp(proportionalHeight, MIN_MAP_HEIGHT, MAX_MAP_HEIGHT);
+
+  return (
+    <RowGroup>
+      <ListRow
+        hasChevron
+        onPress={() => router.push(routes.unit(unit.id))}
+        style={styles.row}
+        leading={<MiniMap unit={unit} areas={areas} width={MAP_WIDTH} height={mapHeight} />}
+        title={
+          <AppText variant="heading" numberOfLines={2}>
+            {unit.name}
+          </AppText>
+        }
+        subtitle={
+          <>
+            <AppText variant="secondary">
+              {unitsText.summary(size, inventory.getTotals(unit.id).itemCount)}
+            </AppText>
+            <AppText variant="secondary">
+              {areas.length === 0
+                ? unitsText.noAreas
+                : unitsText.floorUsed(100 * getFloorCoverage(unit, areas))}
+            </AppText>
+            {grant && (grant.access !== 'owner' || grant.memberCount > 0) && (
+              <Chip icon={Users} label={unitsText.shared(grant.access, grant.memberCount)} />
+            )}
+            {isDeviceOnly && <Chip icon={Smartphone} label={unitsText.deviceOnly} />}
+          </>
+        }
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

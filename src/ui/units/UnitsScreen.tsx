@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import FileInput from 'lucide-react-native/icons/file-input';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import type { ReactElement } from 'react';
+
+import { useInventory } from '@/hooks/useInventory';
+import { useRepositories } from '@/hooks/useRepositories';
+import { unitsText } from '@/i18n/units';
+import { Button, EmptyState, IconButton, Screen } from '@/ui/components';
+import { routes } from '@/ui/navigation/routes';
+
+import { RecentItems } from './RecentItems';
+import { UnitCard } from './UnitCard';
+
+export function UnitsScreen(): ReactElement {
+  const { access } = useRepositories();
+  const units = useInventory().listUnits();
+
+  const addUnitAction = {
+    label: unitsText.addUnit,
+    icon: Plus,
+    onPress: () => {
+      const isAtLimit = access.findLimitProblem({ unitCount: 1 }) !== undefined;
+      router.push(isAtLimit ? routes.plans('unitCount') : routes.newUnit());
+    },
+  };
+
+  return (
+    <Screen
+      header="tab"
+      title={unitsText.title}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={unitsText.settings}
+          onPress={() => router.push(routes.settings())}
+        />
+      }
+    >
+      {units.length === 0 ? (
+        <EmptyState
+          icon={Warehouse}
+          title={unitsText.emptyTitle}
+          message={unitsText.emptyMessage}
+          action={addUnitAction}
+        >
+          <Button
+            variant="secondary"
+            icon={FileInput}
+            label={unitsText.import}
+            onPress={() => router.push(routes.import())}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          {units.map((unit) => (
+            <UnitCard key={unit.id} unit={unit} />
+          ))}
+          <Button variant="secondary" {...addUnitAction} />
+          <RecentItems />
+        </>
+      )}
+    </Screen>
+  );
+}
