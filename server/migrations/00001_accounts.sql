@@ -21,7 +21,7 @@ CREATE TABLE linked_identities (
     user_id  uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     PRIMARY KEY (provider, subject)
 );
-CREATE INDEX linked_identities_user_id_idx ON linked_identities (user_id);
+CREATE INDEX linked_identities_user_id_index ON linked_identities (user_id);
 
 CREATE TABLE sign_in_codes (
     email         text PRIMARY KEY,
@@ -37,7 +37,7 @@ CREATE TABLE sessions (
     previous_token_hash bytea UNIQUE,
     expires_at          timestamptz NOT NULL
 );
-CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+CREATE INDEX sessions_user_id_index ON sessions (user_id);
 
 CREATE TABLE rate_limit_windows (
     rule        text NOT NULL,

@@ -12,11 +12,12 @@ CREATE TABLE shares (
     created_at    timestamptz NOT NULL DEFAULT now(),
     CHECK (status <> 'active' OR member_id IS NOT NULL)
 );
-CREATE UNIQUE INDEX shares_open_invitee_idx ON shares (invitee_email, unit_id) WHERE status <> 'revoked';
-CREATE INDEX shares_unit_id_idx ON shares (unit_id);
-CREATE INDEX shares_owner_id_idx ON shares (owner_id);
-CREATE INDEX shares_member_id_idx ON shares (member_id);
-CREATE INDEX shares_mail_pending_idx ON shares (created_at) WHERE mail_pending;
+CREATE UNIQUE INDEX shares_open_invitee_index ON shares (unit_id, invitee_email) WHERE status <> 'revoked';
+CREATE INDEX shares_invitee_email_index ON shares (invitee_email);
+CREATE INDEX shares_unit_id_index ON shares (unit_id);
+CREATE INDEX shares_owner_id_index ON shares (owner_id);
+CREATE INDEX shares_member_id_index ON shares (member_id);
+CREATE INDEX shares_mail_pending_index ON shares (created_at) WHERE mail_pending;
 
 -- +goose Down
 DROP TABLE shares;

@@ -14,6 +14,8 @@ import (
 	"stowmap/server/internal/plan"
 )
 
+var errUserNotFound = apperror.Errorf(apperror.NotFound, "user does not exist")
+
 // User is a row of the users table.
 type User struct {
 	ID             uuid.UUID
@@ -25,11 +27,20 @@ type User struct {
 	CreatedAt time.Time
 }
 
+// rowLock excludes other writers and lets foreign key checks proceed.
+var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// LockUser locks the user's row until tx ends. It returns an apperror.NotFound error if the user
+// does not exist.
+func LockUser(tx *gorm.DB, id uuid.UUID) (User, error) {
+	return FindUserByID(tx.Clauses(rowLock), id)
+}
+
 // LockUsers locks the rows of the given users until tx ends and returns those that exist. Locking
-// in id order prevents deadlocks, and the lock strength lets foreign key checks proceed.
+// in id order prevents deadlocks.
 func LockUsers(tx *gorm.DB, ids ...uuid.UUID) (map[uuid.UUID]*User, error) {
 	var users []*User
-	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id IN ?", ids).Order("id").Find(&users).Error
+	err := tx.Clauses(rowLock).Where("id IN ?", ids).Order("id").Find(&users).Error
 	if err != nil {
 		return nil, fmt.Errorf("lock users %v: %w", ids, err)
 	}
@@ -70,5 +81,3 @@ func takeUser(query *gorm.DB) (User, error) {
 	}
 	return user, nil
 }
-
-var errUserNotFound = apperror.Errorf(apperror.NotFound, "user does not exist")

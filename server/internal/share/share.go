@@ -42,7 +42,7 @@ type Share struct {
 	Status   Status
 	// StartVersion is the owner's version counter at the time of acceptance.
 	StartVersion int64
-	// MailPending is true until the invitation mail has been sent.
+	// MailPending is true until the job that sends the invitation mail is enqueued.
 	MailPending bool
 	CreatedAt   time.Time
 }

@@ -1,0 +1,66 @@
+// Package redistest isolates tests from each other on the Redis server that REDIS_URL names.
+package redistest
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"testing"
+
+	"github.com/hibiken/asynq"
+	"github.com/stretchr/testify/require"
+
+	"stowmap/server/internal/config"
+)
+
+// CheckServer returns an error that says what to do if Redis is unreachable.
+func CheckServer(ctx context.Context) error {
+	cfg, err := config.LoadSection[config.Redis]()
+	if err != nil {
+		return err
+	}
+	client, err := cfg.NewClient()
+	if err != nil {
+		return err
+	}
+	if err := errors.Join(client.Ping(ctx).Err(), client.Close()); err != nil {
+		return fmt.Errorf("connect to Redis (start it, or set REDIS_URL): %w", err)
+	}
+	return nil
+}
+
+// CreateNamespace returns settings with a unique namespace that is deleted when the test ends.
+func CreateNamespace(tb testing.TB) config.Redis {
+	tb.Helper()
+	require.NoError(tb, CheckServer(tb.Context()))
+	cfg, err := config.LoadSection[config.Redis]()
+	require.NoError(tb, err)
+	cfg.Namespace = "stowmap_test_" + rand.Text()
+	tb.Cleanup(func() { require.NoError(tb, DeleteNamespace(context.Background(), cfg)) })
+	return cfg
+}
+
+// DeleteNamespace deletes the job queue of cfg.Namespace and the counters that asynq keeps for it.
+func DeleteNamespace(ctx context.Context, cfg config.Redis) (err error) {
+	client, err := cfg.NewClient()
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, client.Close()) }()
+
+	keys := client.Scan(ctx, 0, "asynq:{"+cfg.Namespace+"}:*", 1000).Iterator()
+	for keys.Next(ctx) {
+		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
+			return fmt.Errorf("delete Redis key %s: %w", keys.Val(), err)
+		}
+	}
+	if err := keys.Err(); err != nil {
+		return fmt.Errorf("list keys of Redis namespace %s: %w", cfg.Namespace, err)
+	}
+	err = asynq.NewInspectorFromRedisClient(client).DeleteQueue(cfg.Namespace, true)
+	if err != nil && !errors.Is(err, asynq.ErrQueueNotFound) {
+		return fmt.Errorf("delete queue %s: %w", cfg.Namespace, err)
+	}
+	return nil
+}
