@@ -100,6 +100,7 @@ test('a lost photo is uploaded again', async () => {
 describe('a share that the server lost', () => {
   async function loseShare() {
     const scenario = await createScenario();
+    scenario.server.signIn('edit@example.com');
     const restoreDatabase = scenario.server.dumpDatabase();
     const membership = await scenario.addMember('edit');
     const memberItem = buildItem(scenario.unit.id);
