@@ -1,0 +1,129 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { LimitProblem } from '@/core/errors';
+import type { LocalDatabase } from '@/services/auth/localDatabase';
+import type { FileStore } from '@/services/files/fileStore';
+
+const FILE_EXTENSION = '.jpg';
+
+/** A picture on its way to becoming an item with a photo. A retry resumes at the failed step. */
+interface Shot {
+  /** Absent until the item is committed. */
+  itemId?: string;
+  /** Where the item is created. */
+  parentId: string;
+  /** The camera's cache file. Absent once it has moved into the capture directory. */
+  cameraUri?: string;
+}
+
+export interface CaptureState {
+  savingCount: number;
+  failures: readonly { shot: Shot; error: unknown }[];
+  /** The items that this queue has created, oldest first. */
+  itemIds: readonly string[];
+}
+
+/**
+ * Saves each shot as an unnamed item at once, and compresses the pictures one at a time afterwards.
+ * Until then a picture waits in a file named after its item, so it survives a kill of the app.
+ */
+export class CaptureQueue {
+  readonly state = createStore<CaptureState>(() => ({ savingCount: 0, failures: [], itemIds: [] }));
+  private readonly directory: string;
+  private lastCompression: Promise<unknown> = Promise.resolve();
+  private hasRecoveredShots = false;
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly fileStore: FileStore,
+  ) {
+    this.directory = `${database.directory}/captures`;
+  }
+
+  /** Checks one more shot in the unit `unitId`, counting the shots that are not yet photos. */
+  findLimitProblem(unitId: string): LimitProblem | undefined {
+    const { savingCount, failures } = this.state.getState();
+    const addition = { itemCount: 1, photoCount: savingCount + failures.length + 1, photoBytes: 1 };
+    return this.database.repositories.access.findLimitProblem(addition, unitId);
+  }
+
+  /** Resolves when the shot is saved or listed in `failures`. */
+  addShot(parentId: string, cameraUri: string): Promise<void> {
+    return this.processShot({ parentId, cameraUri });
+  }
+
+  /** Resumes the shots that were unfinished when the app last stopped. */
+  async recoverShots(): Promise<void> {
+    if (this.hasRecoveredShots) return;
+    this.hasRecoveredShots = true;
+    const inventory = this.database.store.getInventory();
+    const recoveries = this.fileStore.listFileNames(this.directory).map((fileName) => {
+      const itemId = fileName.slice(0, -FILE_EXTENSION.length);
+      const item = inventory.getRecordOfType('item', itemId);
+      return item && inventory.listStoredChildren(itemId).length === 0
+        ? this.processShot({ itemId, parentId: item.parentId })
+        : this.fileStore.deleteFile(this.getPicturePath(itemId));
+    });
+    await Promise.all(recoveries);
+  }
+
+  async retryFailedShots(): Promise<void> {
+    await Promise.all(this.takeFailedShots().map((shot) => this.processShot(shot)));
+  }
+
+  /** Deletes the pictures. Items that were already created stay, without a photo. */
+  async discardFailedShots(): Promise<void> {
+    for (const { itemId } of this.takeFailedShots()) {
+      if (itemId !== undefined) await this.fileStore.deleteFile(this.getPicturePath(itemId));
+    }
+  }
+
+  private takeFailedShots(): Shot[] {
+    const { failures } = this.state.getState();
+    this.state.setState({ failures: [] });
+    return failures.map(({ shot }) => shot);
+  }
+
+  private getPicturePath(itemId: string): string {
+    return `${this.directory}/${itemId}${FILE_EXTENSION}`;
+  }
+
+  private async processShot(shot: Shot): Promise<void> {
+    this.state.setState(({ savingCount }) => ({ savingCount: savingCount + 1 }));
+    try {
+      const itemId = (shot.itemId ??= await this.createItem(shot.parentId));
+      if (shot.cameraUri !== undefined) {
+        await this.fileStore.moveFromUri(shot.cameraUri, this.getPicturePath(itemId));
+        shot.cameraUri = undefined;
+      }
+      // A decoded 12-megapixel picture takes 48 MB, so only one is in memory at a time.
+      const compression = this.lastCompression.then(() => this.attachPhoto(itemId));
+      this.lastCompression = Promise.allSettled([compression]);
+      await compression;
+    } catch (error) {
+      this.state.setState(({ failures }) => ({ failures: [...failures, { shot, error }] }));
+    } finally {
+      this.state.setState(({ savingCount }) => ({ savingCount: savingCount - 1 }));
+    }
+  }
+
+  private async createItem(parentId: string): Promise<string> {
+    const [item] = await this.database.repositories.items.createItems(parentId, [{ name: '' }]);
+    if (!item) throw new Error(`createItems returned no item for parent ${parentId}`);
+    this.state.setState(({ itemIds }) => ({ itemIds: [...itemIds, item.id] }));
+    return item.id;
+  }
+
+  private async attachPhoto(itemId: string): Promise<void> {
+    const { store, repositories, photoStore } = this.database;
+    // The picture of a deleted item stays for `recoverShots`, in case the delete is undone.
+    if (!store.getInventory().getRecord(itemId)) return;
+
+    const picturePath = this.getPicturePath(itemId);
+    const pictureUri = this.fileStore.getUri(picturePath);
+    if (pictureUri === undefined) throw new Error(`Picture file ${picturePath} does not exist`);
+    const photo = await photoStore.importImage(pictureUri);
+    await repositories.photos.addPhotos(itemId, [photo]);
+    await this.fileStore.deleteFile(picturePath);
+  }
+}

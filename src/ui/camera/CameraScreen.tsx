@@ -1,0 +1,114 @@
+import type { CameraView } from 'expo-camera';
+import { StatusBar } from 'expo-status-bar';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { LabelResolution } from '@/core/labels/labelLink';
+import { cameraText } from '@/i18n/scan';
+import { IconButton, Screen } from '@/ui/components';
+import { ColorSchemeOverride, darkColors, radii, spacing } from '@/ui/theme';
+
+import { CameraPreview } from './CameraPreview';
+import { CameraUnavailable } from './CameraUnavailable';
+import { useCameraAccess } from './useCameraAccess';
+import { useScanHandler } from './useScanHandler';
+
+interface CameraScreenProps {
+  title: string;
+  header: 'tab' | 'close';
+  /** Ignores labels, as while a sheet covers the camera. */
+  isScanPaused?: boolean;
+  onScan: (resolution: LabelResolution) => void;
+  /** Receives the camera once it can take a picture, and null when it is released. Must be stable. */
+  onCameraChange?: (camera: CameraView | null) => void;
+  /** Drawn over the camera's picture. */
+  overlay: ReactNode;
+  /** The controls under the picture. They also show without a camera. */
+  children: ReactNode;
+}
+
+/** A dark screen around the back camera, which runs only while the user can see it. */
+export function CameraScreen({
+  title,
+  header,
+  isScanPaused = false,
+  onScan,
+  onCameraChange,
+  overlay,
+  children,
+}: CameraScreenProps): ReactElement {
+  const { permissionStatus, requestPermission, isOnScreen } = useCameraAccess();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const { handleBarcode, handleCameraStart } = useScanHandler((resolution) => {
+    if (!isScanPaused) onScan(resolution);
+  });
+  const status = hasFailed ? 'failed' : permissionStatus;
+
+  return (
+    <ColorSchemeOverride value="dark">
+      {isOnScreen && <StatusBar style="light" />}
+      <Screen
+        title={title}
+        header={header}
+        layout="fixed"
+        actions={
+          status === 'granted' && (
+            <View style={styles.torchButton}>
+              <IconButton
+                icon={Flashlight}
+                label={isTorchOn ? cameraText.turnTorchOff : cameraText.turnTorchOn}
+                variant={isTorchOn ? 'filled' : 'outlined'}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            </View>
+          )
+        }
+      >
+        <View style={styles.viewfinder}>
+          {status === 'granted' && isOnScreen && (
+            <CameraPreview
+              isTorchOn={isTorchOn}
+              onBarcodeScanned={handleBarcode}
+              onCameraReady={handleCameraStart}
+              onCameraChange={onCameraChange}
+              onMountError={() => setHasFailed(true)}
+            />
+          )}
+          {status === 'granted' ? (
+            overlay
+          ) : (
+            <CameraUnavailable
+              status={status}
+              onRequestPermission={requestPermission}
+              onRetry={() => setHasFailed(false)}
+            />
+          )}
+        </View>
+        <ScrollView
+          style={styles.controls}
+          contentContainerStyle={styles.controlsContent}
+          alwaysBounceVertical={false}
+        >
+          {children}
+        </ScrollView>
+      </Screen>
+    </ColorSchemeOverride>
+  );
+}
+
+const styles = StyleSheet.create({
+  torchButton: { paddingRight: spacing.md },
+  viewfinder: {
+    flex: 1,
+    minHeight: 200,
+    overflow: 'hidden',
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: darkColors.surface,
+  },
+  controls: { flexGrow: 0, maxHeight: '55%' },
+  controlsContent: { gap: spacing.md, padding: spacing.lg },
+});

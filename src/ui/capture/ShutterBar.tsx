@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useInventory } from '@/hooks/useInventory';
+import { captureText } from '@/i18n/capture';
+import { commonText } from '@/i18n/common';
+import { AppText, Button } from '@/ui/components';
+import { PhotoThumbnail } from '@/ui/records';
+import {
+  createThemedStyles,
+  DISABLED_OPACITY,
+  MIN_TOUCH_TARGET,
+  PRESSED_OPACITY,
+  radii,
+  spacing,
+} from '@/ui/theme';
+
+const SHUTTER_SIZE = 76;
+
+interface ShutterBarProps {
+  itemIds: readonly string[];
+  canTakeShot: boolean;
+  onTakeShot: () => void;
+  onDone: () => void;
+}
+
+export function ShutterBar({
+  itemIds,
+  canTakeShot,
+  onTakeShot,
+  onDone,
+}: ShutterBarProps): ReactElement {
+  const styles = useStyles();
+  const [lastPhoto] = useInventory().listChildren(itemIds.at(-1) ?? '', 'photo');
+  return (
+    <View style={styles.bar}>
+      <View style={styles.start}>
+        <PhotoThumbnail photoId={lastPhoto?.id} size={MIN_TOUCH_TARGET} />
+        <AppText variant="caption" aria-live="polite">
+          {captureText.addedCount(itemIds.length)}
+        </AppText>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={captureText.takePhoto}
+        disabled={!canTakeShot}
+        onPress={() => onTakeShot()}
+        style={({ pressed }) => [
+          styles.shutterRing,
+          pressed && styles.pressed,
+          !canTakeShot && styles.disabled,
+        ]}
+      >
+        <View style={styles.shutter} />
+      </Pressable>
+      <View style={styles.end}>
+        <Button variant="secondary" label={commonText.done} onPress={onDone} style={styles.done} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  start: { flex: 1, gap: spacing.xs },
+  end: { flex: 1, alignItems: 'flex-end' },
+  done: { minWidth: 88 },
+  shutterRing: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: spacing.xs,
+    borderWidth: 3,
+    borderColor: colors.primary,
+    borderRadius: radii.pill,
+  },
+  shutter: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.primary },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+}));
