@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+export type FileFormat = 'csv' | 'zip';
+
 /** At four bytes each, this keeps a file name below the 255 bytes that file systems allow. */
 const MAX_SEGMENT_CODE_POINTS = 50;
 const NON_WORD_CHARACTERS = /[^\p{L}\p{M}\p{N}]+/gu;
@@ -15,7 +17,7 @@ export function formatFileNameSegment(text: string, fallback: string): string {
 export function formatExportFileName(
   unitName: string | undefined,
   date: Date,
-  extension: 'csv' | 'zip',
+  extension: FileFormat,
 ): string {
   const scope = unitName === undefined ? 'all' : formatFileNameSegment(unitName, 'unit');
   return `inventory-${scope}-${dayjs(date).format('YYYY-MM-DD')}.${extension}`;

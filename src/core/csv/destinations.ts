@@ -1,3 +1,4 @@
+import type { Inventory } from '../inventory';
 import type { Unit } from '../records';
 
 /** Units of the file that share a destination are merged. */
@@ -17,6 +18,11 @@ export function getNameKey(name: string): string {
 
 export function getDestinationKey(destination: Destination): string {
   return destination.kind === 'new' ? `new:${getNameKey(destination.name)}` : destination.unitId;
+}
+
+export function getDestinationName(inventory: Inventory, destination: Destination): string {
+  if (destination.kind === 'new') return destination.name;
+  return inventory.getRecordOfType('unit', destination.unitId)?.name ?? '';
 }
 
 /**

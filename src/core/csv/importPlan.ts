@@ -3,7 +3,7 @@ import { getLabelIdKey } from '../labelIds';
 import { DEFAULT_FLOOR, pickAreaColor } from '../layout/defaults';
 import { placeAreas } from '../layout/freeFloor';
 import { LIMITS } from '../limits';
-import type { AreaFields, Container, UnitFields } from '../records';
+import type { Area, AreaFields, Container, UnitFields } from '../records';
 import { getDestinationKey, getNameKey, type Destination } from './destinations';
 import type { RowGroup } from './rowGroups';
 
@@ -28,7 +28,7 @@ export interface UnitPlan {
   unit: UnitFields;
   groups: PlannedGroup[];
   /** By `getNameKey` of the area's name. */
-  existingAreaIds: Map<string, string>;
+  existingAreas: Map<string, Area>;
   newAreas: AreaFields[];
   /** Areas for which no floor is left. Their contents go to Unsorted. */
   unplacedAreaNames: string[];
@@ -37,15 +37,15 @@ export interface UnitPlan {
   itemCount: number;
 }
 
-/** The first spelling of each area name that `existingAreaIds` lacks. */
+/** The first spelling of each area name that `existingAreas` lacks. */
 function listNewAreaNames(
   groups: readonly RowGroup[],
-  existingAreaIds: ReadonlyMap<string, string>,
+  existingAreas: ReadonlyMap<string, Area>,
 ): string[] {
   const namesByKey = new Map<string, string>();
   for (const { areaName } of groups) {
     const key = getNameKey(areaName);
-    if (key !== '' && !existingAreaIds.has(key) && !namesByKey.has(key)) {
+    if (key !== '' && !existingAreas.has(key) && !namesByKey.has(key)) {
       namesByKey.set(key, areaName);
     }
   }
@@ -93,10 +93,10 @@ function planUnit(
   });
 
   const areas = unitId === undefined ? [] : inventory.listChildren(unitId, 'area');
-  const existingAreaIds = new Map(areas.map((area) => [getNameKey(area.name), area.id]));
+  const existingAreas = new Map(areas.map((area) => [getNameKey(area.name), area]));
   const areaNames = listNewAreaNames(
     groups.filter((group) => group.existingContainerId === undefined),
-    existingAreaIds,
+    existingAreas,
   );
   const unit =
     destination.kind === 'new'
@@ -109,7 +109,7 @@ function planUnit(
     unitId,
     unit,
     groups,
-    existingAreaIds,
+    existingAreas,
     newAreas,
     unplacedAreaNames: areaNames.slice(newAreas.length),
     duplicateLabelIds: [...duplicateLabelIds],

@@ -65,7 +65,7 @@ export function buildImportRecords(
   for (const plan of plans) {
     const unitId =
       plan.unitId ?? addRecord({ type: 'unit', id: getNextId(), createdAt, deleted, ...plan.unit });
-    const areaIds = new Map(plan.existingAreaIds);
+    const areaIds = new Map([...plan.existingAreas].map(([key, area]) => [key, area.id]));
     for (const area of plan.newAreas) {
       const id = getNextId();
       addRecord({ type: 'area', id, createdAt, deleted, parentId: unitId, ...area });

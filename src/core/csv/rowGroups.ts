@@ -5,11 +5,15 @@ export interface RowGroup extends RowLocation {
   rows: ImportRow[];
 }
 
+export function getLocationKey({ unitName, areaName, containerLabel }: RowLocation): string {
+  return `${unitName}\0${areaName}\0${containerLabel}`;
+}
+
 export function groupRowsByLocation(rows: readonly ImportRow[]): RowGroup[] {
   const groups = new Map<string, RowGroup>();
   for (const row of rows) {
     const { unitName, areaName, containerLabel } = row;
-    const key = `${unitName}\0${areaName}\0${containerLabel}`;
+    const key = getLocationKey(row);
     const group = groups.get(key);
     if (group) group.rows.push(row);
     else groups.set(key, { unitName, areaName, containerLabel, rows: [row] });

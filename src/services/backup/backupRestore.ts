@@ -1,7 +1,7 @@
 import { assertArchiveSize, openBackupArchive, type OpenedBackup } from '@/core/backup/archive';
 import { BackupError } from '@/core/backup/backupError';
 import { InventoryError } from '@/core/errors';
-import type { ReportProgress } from '@/core/progress';
+import { scaleProgress, type ReportProgress } from '@/core/progress';
 import type { InventoryRecord } from '@/core/records';
 import type { CopyRepository } from '@/repositories/copyRepository';
 import type { PickedDocument } from '@/services/device/deviceServices';
@@ -18,10 +18,10 @@ export interface BackupRestoreServices {
 export async function readBackupDocument(
   document: PickedDocument,
   reportProgress: ReportProgress,
-  signal?: AbortSignal,
 ): Promise<OpenedBackup> {
   assertArchiveSize(document.byteCount);
-  return openBackupArchive(await document.readBytes(signal), reportProgress);
+  const bytes = await document.readBytes(scaleProgress(reportProgress, 0, 0.7));
+  return openBackupArchive(bytes, scaleProgress(reportProgress, 0.7, 1));
 }
 
 /**

@@ -1,21 +1,30 @@
+import { guessMatching, type ColumnMatching } from '@/core/csv/columns';
 import { assertCsvSize, decodeCsv } from '@/core/csv/decoding';
 import type { UnitPlan } from '@/core/csv/importPlan';
 import { buildImportRecords } from '@/core/csv/importRecords';
 import { parseCsv, type CsvTable } from '@/core/csv/table';
 import type { LimitProblem } from '@/core/errors';
-import type { ReportProgress } from '@/core/progress';
+import { scaleProgress, type ReportProgress } from '@/core/progress';
 import type { InventoryRecord } from '@/core/records';
 import { createEmptyTotals } from '@/core/totals';
 import type { Repositories } from '@/repositories/repositories';
 import type { PickedDocument } from '@/services/device/deviceServices';
 
+export interface CsvDraft {
+  fileName: string;
+  table: CsvTable;
+  matching: ColumnMatching;
+}
+
 /** Refuses an oversized file before reading it. Throws `CsvError`. */
 export async function readCsvDocument(
   document: PickedDocument,
   reportProgress: ReportProgress,
-): Promise<CsvTable> {
+): Promise<CsvDraft> {
   assertCsvSize(document.byteCount);
-  return parseCsv(decodeCsv(await document.readBytes()), reportProgress);
+  const bytes = await document.readBytes(scaleProgress(reportProgress, 0, 0.2));
+  const table = await parseCsv(decodeCsv(bytes), scaleProgress(reportProgress, 0.2, 1));
+  return { fileName: document.name, table, matching: guessMatching(table) };
 }
 
 export function findImportLimitProblem(
