@@ -1,6 +1,6 @@
 import type { Totals } from '@/core/inventory';
 import { getRecordName } from '@/core/recordFields';
-import type { InventoryRecord, RecordLocation } from '@/core/records';
+import type { InventoryRecord } from '@/core/records';
 import { countRecords } from '@/core/totals';
 
 import { formatCount, formatNumber } from './counts';
@@ -86,9 +86,16 @@ export function getDisplayName(record: InventoryRecord): string {
     : getRecordName(record) || recordText.unnamedItem;
 }
 
+/** The displayed parts of a `RecordLocation`, or of a location that is not stored yet. */
+export interface LocationNames {
+  unit: { name: string };
+  area?: { name: string; color?: string };
+  container?: { labelId: string };
+}
+
 /** Returns "Camping", "Unsorted" or "Unit 214 › Camping". The container is not included. */
 export function getLocationName(
-  { unit, area }: RecordLocation,
+  { unit, area }: LocationNames,
   { includesUnit = false } = {},
 ): string {
   const areaName = area?.name ?? recordText.unsorted;
@@ -96,7 +103,7 @@ export function getLocationName(
 }
 
 /** Returns the innermost part of `location`: "B-14", "Camping" or "Unsorted". */
-export function getDestinationName(location: RecordLocation): string {
+export function getDestinationName(location: LocationNames): string {
   return location.container?.labelId ?? getLocationName(location);
 }
 

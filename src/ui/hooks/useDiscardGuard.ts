@@ -19,21 +19,27 @@ interface PendingExit {
   resolve: () => void;
 }
 
-/** While `isDirty`, asks before Cancel, a dismiss gesture or Android's Back closes the screen. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
-  const navigation = useNavigation();
+/** Asks whether to discard unsaved input. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
   const { dialogs } = useServices();
-  const [pendingExit, setPendingExit] = useState<PendingExit>();
-
-  usePreventRemove(isDirty && !pendingExit, async ({ data }) => {
-    const shouldDiscard = await dialogs.confirm({
+  return () =>
+    dialogs.confirm({
       title: commonText.discardTitle,
       message: commonText.discardMessage,
       confirmLabel: commonText.discard,
       cancelLabel: commonText.keepEditing,
       isDestructive: true,
     });
-    if (shouldDiscard) navigation.dispatch(data.action);
+}
+
+/** While `isDirty`, asks before Cancel, a dismiss gesture or Android's Back closes the screen. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const [pendingExit, setPendingExit] = useState<PendingExit>();
+
+  usePreventRemove(isDirty && !pendingExit, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   // The effect runs after the guard is lifted, and never for a screen that has already closed.

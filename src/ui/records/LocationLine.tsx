@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { RecordLocation } from '@/core/records';
-import { getLocationName } from '@/i18n/records';
+import { getLocationName, type LocationNames } from '@/i18n/records';
 import { HighlightedText, type TextRange } from '@/ui/components';
 import { createThemedStyles, radii, spacing } from '@/ui/theme';
 
@@ -12,7 +11,7 @@ import { LabelId } from './LabelId';
 export type MatchFinder = (text: string) => readonly TextRange[];
 
 interface LocationLineProps {
-  location: RecordLocation;
+  location: LocationNames;
   size?: 'regular' | 'large';
   /** Puts the unit's name before the area's. */
   showsUnit?: boolean;
