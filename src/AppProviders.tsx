@@ -9,6 +9,7 @@ import { PreferenceStoreContext } from '@/hooks/usePreferences';
 import { ServicesContext } from '@/hooks/useServices';
 import { SessionProvider } from '@/providers/SessionProvider';
 import type { Services } from '@/services/services';
+import { SessionExpiryPrompt } from '@/ui/account/SessionExpiryPrompt';
 import { StartupErrorScreen } from '@/ui/startup/StartupErrorScreen';
 import { useStartup } from '@/ui/startup/useStartup';
 import { fontAssets } from '@/ui/theme';
@@ -43,6 +44,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
               <PreferenceStoreContext value={startup.preferenceStore}>
                 <SessionProvider sessionManager={startup.sessionManager}>
                   {children}
+                  <SessionExpiryPrompt />
                 </SessionProvider>
               </PreferenceStoreContext>
             </ServicesContext>

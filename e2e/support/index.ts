@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export * from './accessibility';
+export * from './accounts';
 export * from './camera';
 export * from './fixtures';
 export * from './photos';

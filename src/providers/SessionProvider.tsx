@@ -26,8 +26,10 @@ interface SessionProviderProps {
 /** Provides the current account's data. `children` stay mounted when the account changes. */
 export function SessionProvider({ sessionManager, children }: SessionProviderProps): ReactElement {
   const { api } = useServices();
-  const { database } = useStore(sessionManager.state);
+  const { database, accountServices } = useStore(sessionManager.state);
   const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => accountServices?.sync.start(), [accountServices]);
 
   useEffect(
     () => api.subscribeToSessionExpiry((userId) => void sessionManager.markSessionExpired(userId)),

@@ -1,13 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Inventory } from '@/core/inventory';
 import { createSerialQueue } from '@/core/serialQueue';
 import { planDocument } from '@/db/documents';
 import { purgeLocalTombstones } from '@/db/localTombstones';
 import type { Session } from '@/services/api/apiTypes';
 import type { PersistedStore } from '@/services/device/persistedStore';
 import { TEMPORARY_DIRECTORY } from '@/services/files/fileStore';
-import { copyAllPhotos } from '@/services/photos/photoStore';
+import { copyMissingPhotos } from '@/services/photos/photoStore';
 import type { Services } from '@/services/services';
 
 import { createAccountServices, type AccountServices } from './accountServices';
@@ -40,7 +39,7 @@ function buildSessionState(
 ): SessionState {
   return {
     account: account ?? undefined,
-    accountServices: account ? createAccountServices(services, account) : undefined,
+    accountServices: account ? createAccountServices(services, account, database) : undefined,
     database,
     isExpired,
   };
@@ -68,8 +67,12 @@ export class SessionManager {
     await tolerateFailure('Resuming a database removal', manager.completePendingRemoval());
     await tolerateFailure('Resuming an inventory move', manager.completePendingMove());
     await tolerateFailure('Purging tombstones', purgeLocalTombstones(database.store, new Date()));
-    // An account's orphaned photos are removed by sync, after a complete pull.
-    if (!account) await tolerateFailure('Removing orphaned photos', removeOrphanedPhotos(database));
+    if (account) {
+      await tolerateFailure('Reading the tokens', manager.expireSessionWithoutTokens(account.id));
+    } else {
+      // An account's orphaned photos are removed by sync, after a complete pull.
+      await tolerateFailure('Removing orphaned photos', removeOrphanedPhotos(database));
+    }
     return manager;
   }
 
@@ -88,9 +91,11 @@ export class SessionManager {
     return this.runSerially(async () => {
       await this.completePendingRemoval();
       await this.services.tokenStore.setTokens(user.id, tokens);
-      if (user.id === this.state.getState().account?.id) {
+      const { account, accountServices } = this.state.getState();
+      if (user.id === account?.id) {
         await this.storedSession.saveState({ isExpired: false });
         this.state.setState({ isExpired: false });
+        void accountServices?.sync.engine.syncNow();
         return;
       }
 
@@ -136,9 +141,10 @@ export class SessionManager {
     });
   }
 
-  async readSignedOutInventory(): Promise<Inventory> {
+  async listSignedOutUnitNames(): Promise<string[]> {
     const { store } = await openDatabase(this.services, SIGNED_OUT_DATABASE_ID);
-    return store.getInventory();
+    const units = store.getInventory().listUnits();
+    return units.map((unit) => unit.name);
   }
 
   /** Ids and QR tokens are kept, so printed labels stay valid. */
@@ -153,7 +159,7 @@ export class SessionManager {
     const source = await openDatabase(this.services, SIGNED_OUT_DATABASE_ID);
 
     // The photos precede the journal entry, so a disk without room for them leaves no move pending.
-    await copyAllPhotos(source.photoStore, destination.photoStore);
+    await copyMissingPhotos(source.photoStore, destination.photoStore);
     await this.storedSession.saveState({ isMovePending: true });
     await destination.store.commit((transaction) => {
       for (const entry of source.store.listEntries()) {
@@ -161,8 +167,15 @@ export class SessionManager {
         if (!transaction.getEntry(entry.id)) transaction.setEntry(entry);
       }
     });
+    // Until the commit, sync could delete a copy that an earlier attempt had left without a record.
+    await copyMissingPhotos(source.photoStore, destination.photoStore);
     await removeDatabase(this.services, SIGNED_OUT_DATABASE_ID);
     await this.storedSession.saveState({ isMovePending: false });
+  }
+
+  /** A phone that was restored from a backup has the account's data but not its tokens. */
+  private async expireSessionWithoutTokens(userId: string): Promise<void> {
+    if (!(await this.services.tokenStore.getTokens(userId))) await this.markSessionExpired(userId);
   }
 
   /** Precedes every change of account, so that no two accounts receive the same records. */

@@ -124,11 +124,14 @@ export function createPhotoStore(options: PhotoStoreOptions): PhotoStore {
   };
 }
 
-/** Copies every file of `source` to `destination`, under the same photo id. */
-export async function copyAllPhotos(source: PhotoStore, destination: PhotoStore): Promise<void> {
+/** Copies the files of `source` that `destination` lacks, under the same photo ids. */
+export async function copyMissingPhotos(
+  source: PhotoStore,
+  destination: PhotoStore,
+): Promise<void> {
   for (const photoId of source.listPhotoIds()) {
     for (const variant of PHOTO_VARIANTS) {
-      if (source.getPhotoUri(photoId, variant) !== undefined) {
+      if (source.getPhotoUri(photoId, variant) && !destination.getPhotoUri(photoId, variant)) {
         await destination.writePhoto(photoId, variant, await source.readPhoto(photoId, variant));
       }
     }

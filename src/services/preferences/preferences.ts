@@ -1,9 +1,10 @@
+import type { LengthUnit } from '@/core/measurement';
 import { openPersistedStore, type PersistedStore } from '@/services/device/persistedStore';
 import type { Services } from '@/services/services';
 
 /** Settings of this device. They apply to every account and are never synced. */
 export interface Preferences {
-  measurementSystem: 'imperial' | 'metric';
+  lengthUnit: LengthUnit;
   hasCompletedWelcome: boolean;
   /** Null until the user has chosen a label sheet. */
   labelSheetFormatId: string | null;
@@ -13,7 +14,7 @@ export interface Preferences {
 
 export type PreferenceStore = PersistedStore<Preferences>;
 
-/** ISO 3166 codes of the regions where storage units are let by the foot. */
+/** ISO 3166 codes of the regions where storage space is measured in feet. */
 const IMPERIAL_REGION_CODES = new Set(['US', 'CA', 'GB', 'LR', 'MM']);
 
 export function openPreferenceStore(
@@ -22,7 +23,7 @@ export function openPreferenceStore(
 ): Promise<PreferenceStore> {
   const isImperialRegion = regionCode === null || IMPERIAL_REGION_CODES.has(regionCode);
   return openPersistedStore<Preferences>(services, 'preferences', {
-    measurementSystem: isImperialRegion ? 'imperial' : 'metric',
+    lengthUnit: isImperialRegion ? 'feet' : 'metres',
     hasCompletedWelcome: false,
     labelSheetFormatId: null,
     printerOffsetMm: { x: 0, y: 0 },

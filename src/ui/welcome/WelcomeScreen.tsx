@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePreferences } from '@/hooks/usePreferences';
-import { describeError } from '@/i18n/errors';
 import { welcomeText } from '@/i18n/welcome';
-import { AppText, BottomBar, Button, Screen, showToast } from '@/ui/components';
+import { AppText, BottomBar, Button, Screen } from '@/ui/components';
+import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
 import { routes } from '@/ui/navigation/routes';
 import { LabelId } from '@/ui/records';
 import { spacing } from '@/ui/theme';
@@ -14,13 +14,8 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 
 export function WelcomeScreen(): ReactElement {
   const { hasCompletedWelcome, savePreferences } = usePreferences();
+  const completeWelcome = useAsyncAction(() => savePreferences({ hasCompletedWelcome: true }));
   if (hasCompletedWelcome) return <Redirect href={routes.units()} />;
-
-  function completeWelcome(): void {
-    savePreferences({ hasCompletedWelcome: true }).catch((error: unknown) =>
-      showToast({ message: describeError(error), tone: 'danger' }),
-    );
-  }
 
   return (
     <Screen
@@ -28,7 +23,7 @@ export function WelcomeScreen(): ReactElement {
       footer={
         <BottomBar>
           <View style={styles.actions}>
-            <Button label={welcomeText.continueSignedOut} onPress={completeWelcome} />
+            <Button label={welcomeText.continueSignedOut} onPress={completeWelcome.run} />
             <Button
               variant="secondary"
               label={welcomeText.signIn}
