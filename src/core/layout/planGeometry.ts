@@ -33,6 +33,12 @@ export function getDrawingClip({ width, height }: Size): Bounds {
   return insetBounds({ x: 0, y: 0, w: width, h: height }, -OVERSCAN);
 }
 
+/** Where to centre an area's label: in the area, or in its visible part if it exceeds the view. */
+export function getLabelBounds({ width, height }: Size, screenBounds: Bounds): Bounds {
+  const exceedsView = screenBounds.w > width || screenBounds.h > height;
+  return exceedsView ? clipBounds(screenBounds, { x: 0, y: 0, w: width, h: height }) : screenBounds;
+}
+
 /** Whether a drawing made for `drawn` is blurred, or about to leave a gap, when shown at `live`. */
 export function needsRedraw(frame: MapFrame, drawn: Viewport, live: Viewport): boolean {
   'worklet';

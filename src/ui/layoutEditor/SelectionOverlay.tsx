@@ -50,7 +50,7 @@ export function SelectionOverlay({
   const invalidStroke = colors.danger;
 
   const bounds = useDerivedValue(() =>
-    previewAreaId.get() === id ? { ...previewBounds.get() } : draftBounds,
+    previewAreaId.get() === id ? previewBounds.get() : draftBounds,
   );
   const screenBounds = useDerivedValue(() => toScreenBounds(liveViewport.get(), bounds.get()));
 

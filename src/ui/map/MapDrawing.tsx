@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clipBounds, getDrawingClip } from '@/core/layout/planGeometry';
+import { getDrawingClip, getLabelBounds } from '@/core/layout/planGeometry';
 import { toScreenBounds, type MapFrame, type Viewport } from '@/core/layout/viewport';
+import { doBoundsOverlap } from '@/core/layoutRules';
 import { mapText } from '@/i18n/map';
 
 import { AreaLabel } from './AreaLabel';
@@ -43,7 +44,6 @@ export function MapDrawing({
   onSelectArea,
 }: MapDrawingProps): ReactElement {
   const clip = getDrawingClip(frame);
-  const viewBounds = { x: 0, y: 0, w: frame.width, h: frame.height };
   const isDrawn = ({ id }: MapArea): boolean => !hasSelectionOverlay || id !== selectedAreaId;
   const transform = [
     { scale: 1 / viewport.scale },
@@ -53,8 +53,8 @@ export function MapDrawing({
 
   // Touches reach the map's tap gesture. These views hold the labels and serve screen readers.
   const renderLabel = (area: MapArea): ReactElement | null => {
-    const bounds = clipBounds(toScreenBounds(viewport, area.bounds), viewBounds);
-    if (bounds.w === 0 || bounds.h === 0) return null;
+    const bounds = getLabelBounds(frame, toScreenBounds(viewport, area.bounds));
+    if (!doBoundsOverlap(bounds, clip)) return null;
     const detail = area.isInvalid ? mapText.needsFixing : area.detail;
     return (
       <View

@@ -15,7 +15,7 @@ const MAX_TAP_DISTANCE = 10;
 export interface AreaDragGesture {
   gesture: PanGesture;
   /** True while the touch belongs to an area, so the map must not pan. */
-  isActive: Pick<SharedValue<boolean>, 'get'>;
+  isActive: SharedValue<boolean>;
 }
 
 interface MapGestureOptions {
@@ -58,7 +58,7 @@ export function useMapGesture({
       .onChange(({ scaleChange, focalX: x, focalY: y }) => {
         liveViewport.set(zoomViewport(frame, liveViewport.get(), scaleChange, { x, y }));
       })
-      .onEnd(() => settleViewport({ ...liveViewport.get() }));
+      .onEnd(() => settleViewport(liveViewport.get()));
 
     const movements = dragGesture ? [pan, pinch, dragGesture] : [pan, pinch];
     return Gesture.Race(tap, Gesture.Simultaneous(...movements));

@@ -83,7 +83,7 @@ export function useMapViewport(floor: Floor, focusedBounds: Bounds | undefined):
   useAnimatedReaction(
     () => liveViewport.get(),
     (viewport) => {
-      if (needsRedraw(frame, requestedViewport.get(), viewport)) requestRedraw({ ...viewport });
+      if (needsRedraw(frame, requestedViewport.get(), viewport)) requestRedraw(viewport);
     },
   );
 
@@ -99,7 +99,7 @@ export function useMapViewport(floor: Floor, focusedBounds: Bounds | undefined):
     } else {
       appliedFrameRef.current = frame;
       requestRedraw(target);
-      liveViewport.set({ ...target });
+      liveViewport.set(target);
     }
   }, [frame, focusedBounds, animateViewport, isUserControlled, liveViewport, requestRedraw]);
 

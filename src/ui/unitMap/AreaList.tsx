@@ -8,6 +8,9 @@ import type { Selection } from '@/ui/records';
 import { ContainerListRow, GroupListRow, ItemListRow } from './AreaListRows';
 import type { AreaListState } from './useAreaList';
 
+/** The share of the list that stays above a container or item that it scrolls to. */
+const CONTENT_OFFSET_RATIO = 0.28;
+
 interface AreaListProps {
   list: AreaListState;
   selection: Selection;
@@ -22,15 +25,18 @@ export function AreaList({
   const listRef = useRef<FlashListRef<AreaListRow>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
 
-  // An area scrolls to the top. Its contents scroll to the bottom, below the rows that hold them.
-  const scrollToRecord = useEffectEvent((recordId: string) => {
+  const scrollToRecord = useEffectEvent(async (recordId: string) => {
+    const flashList = listRef.current;
     const index = rows.findIndex(({ record }) => record.id === recordId);
-    if (index === -1) return;
-    const viewPosition = rows[index]?.type === 'group' ? 0 : 1;
-    void listRef.current?.scrollToIndex({ index, viewPosition });
+    if (!flashList || index === -1) return;
+    const offsetRatio = rows[index]?.type === 'group' ? 0 : CONTENT_OFFSET_RATIO;
+    const viewOffset = -offsetRatio * flashList.getWindowSize().height;
+    // The first scroll relies on estimated row heights, and measures the rows for the second.
+    await flashList.scrollToIndex({ index, viewOffset, animated: false });
+    await listRef.current?.scrollToIndex({ index, viewOffset, animated: false });
   });
   useEffect(() => {
-    if (isLoaded && scrollTarget) scrollToRecord(scrollTarget.recordId);
+    if (isLoaded && scrollTarget) void scrollToRecord(scrollTarget.recordId);
   }, [isLoaded, scrollTarget]);
 
   function renderRow({ item: row }: { item: AreaListRow }): ReactElement {

@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ContainerRow, GroupRow, ItemRow } from '@/core/areaList';
+import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { STACK_POSITION_NAMES } from '@/i18n/directions';
 import { unitMapText } from '@/i18n/map';
 import { describeContents, recordText } from '@/i18n/records';
 import { AppText, CheckboxRow, Icon, IconButton, ListRow } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
-import { AreaDot, LabelId, RecordRow, type Selection } from '@/ui/records';
+import { AreaDot, DirectionsText, LabelId, RecordRow, type Selection } from '@/ui/records';
 import { MIN_TOUCH_TARGET, spacing } from '@/ui/theme';
 
 import { AreaMenu } from './AreaMenu';
@@ -118,15 +119,20 @@ export function ContainerListRow({
   );
 }
 
+/** The highlighted row repeats its location, because the rows that hold it may be out of view. */
 export function ItemListRow({ row, isHighlighted, selection }: RowProps<ItemRow>): ReactElement {
+  const inventory = useInventory();
+  const location = isHighlighted && inventory.getLocation(row.record.id);
   return (
     <RecordRow
       record={row.record}
-      detail="none"
+      detail={isHighlighted ? 'location' : 'none'}
       selection={selection}
       isHighlighted={isHighlighted}
       style={[styles.item, row.isInContainer ? styles.grandchild : styles.child]}
-    />
+    >
+      {location && <DirectionsText location={location} />}
+    </RecordRow>
   );
 }
 
