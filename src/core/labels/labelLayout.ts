@@ -2,13 +2,10 @@ import { POINTS_PER_MM } from '../paperSizes';
 import type { Container } from '../records';
 import { buildLabelUrl } from './labelLink';
 import type { SheetFormat } from './sheetFormats';
-import { fitText, getTextHeight, LINE_HEIGHT_EM, type FittedText } from './textFitting';
+import { fitText, getTextHeight, positionLines, type TextLine } from './textFitting';
 
-export interface LabelTextLine {
-  text: string;
+export interface LabelTextLine extends TextLine {
   x: number;
-  baselineY: number;
-  fontSize: number;
   fontWeight: 'bold' | 'normal';
 }
 
@@ -25,19 +22,6 @@ const PADDING_PER_HEIGHT = 0.09;
 const MAX_QR_SIZE_PER_WIDTH = 0.38;
 /** Four modules of a 33-module code. */
 const QUIET_ZONE_PER_QR_SIZE = 4 / 33;
-const BASELINE_OFFSET_EM = 0.95;
-
-function positionLines(
-  { lines, fontSize }: FittedText,
-  fontWeight: LabelTextLine['fontWeight'],
-  x: number,
-  topY: number,
-): LabelTextLine[] {
-  return lines.map((text, index) => {
-    const baselineY = topY + (index * LINE_HEIGHT_EM + BASELINE_OFFSET_EM) * fontSize;
-    return { text, x, baselineY, fontSize, fontWeight };
-  });
-}
 
 /** Puts the QR code on the left, and the Label ID above the container's name on the right. */
 export function layOutLabel(
@@ -67,9 +51,17 @@ export function layOutLabel(
   });
 
   const topY = (height - getTextHeight(labelId) - getTextHeight(name)) / 2;
-  const lines = [
-    ...positionLines(labelId, 'bold', textX, topY),
-    ...positionLines(name, 'normal', textX, topY + getTextHeight(labelId)),
+  const lines: LabelTextLine[] = [
+    ...positionLines(labelId, topY).map((line) => ({
+      ...line,
+      x: textX,
+      fontWeight: 'bold' as const,
+    })),
+    ...positionLines(name, topY + getTextHeight(labelId)).map((line) => ({
+      ...line,
+      x: textX,
+      fontWeight: 'normal' as const,
+    })),
   ];
   return { qrCode, lines };
 }

@@ -2,6 +2,7 @@ import QRCode from 'qrcode';
 
 import { html, renderHtmlDocument, type Markup } from '../markup';
 import { PAPER_SIZES, type PaperSize } from '../paperSizes';
+import type { ReportProgress } from '../progress';
 import { layOutLabel, type LabelLayout, type LabelTextLine } from './labelLayout';
 import type { SheetFormat } from './sheetFormats';
 import type { PositionedLabel } from './sheetLayout';
@@ -51,13 +52,10 @@ interface LabelSheetContent {
   pages: readonly (readonly PositionedLabel[])[];
 }
 
-/**
- * Draws each page as one SVG in points, so that no position depends on the preceding pages.
- * Awaits `onLabelRendered` after each label, which lets the caller yield or abort.
- */
+/** Draws each page as one SVG in points, so that no position depends on the preceding pages. */
 export async function renderLabelSheetHtml(
   { title, format, pages }: LabelSheetContent,
-  onLabelRendered: () => Promise<void>,
+  reportProgress: ReportProgress,
 ): Promise<string> {
   const paperSize = PAPER_SIZES[format.paperName];
   const width = paperSize.widthPt;
@@ -69,7 +67,9 @@ export async function renderLabelSheetHtml(
     const renderedLabels: Markup[] = [];
     for (const label of labels) {
       renderedLabels.push(await renderLabel(label, format));
-      await onLabelRendered();
+      await reportProgress(
+        (renderedPages.length + renderedLabels.length / labels.length) / pages.length,
+      );
     }
     renderedPages.push(html`<svg class="page" ${pageSize}>${renderedLabels}</svg>`);
   }

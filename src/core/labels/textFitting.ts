@@ -11,7 +11,14 @@ export interface TextBox {
   wordBreakFontSize: number;
 }
 
-export const LINE_HEIGHT_EM = 1.2;
+export interface TextLine {
+  text: string;
+  baselineY: number;
+  fontSize: number;
+}
+
+const LINE_HEIGHT_EM = 1.2;
+const BASELINE_OFFSET_EM = 0.95;
 const FONT_SIZE_STEP_RATIO = 0.95;
 
 /** A code point with its combining marks and zero-width-joined successors. */
@@ -75,6 +82,13 @@ function wrapWords(words: readonly Segment[], lineWidthEm: number): string[] {
 
 export function getTextHeight({ fontSize, lines }: FittedText): number {
   return lines.length * fontSize * LINE_HEIGHT_EM;
+}
+
+export function positionLines({ lines, fontSize }: FittedText, topY: number): TextLine[] {
+  return lines.map((text, index) => {
+    const baselineY = topY + (index * LINE_HEIGHT_EM + BASELINE_OFFSET_EM) * fontSize;
+    return { text, baselineY, fontSize };
+  });
 }
 
 /** Wraps all of `text` at the largest font size that fits `box`. Nothing is truncated. */

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { LimitProblem } from '@/core/errors';
+import { createSerialQueue } from '@/core/serialQueue';
 import type { LocalDatabase } from '@/services/auth/localDatabase';
 import type { FileStore } from '@/services/files/fileStore';
 
@@ -30,7 +31,7 @@ export interface CaptureState {
 export class CaptureQueue {
   readonly state = createStore<CaptureState>(() => ({ savingCount: 0, failures: [], itemIds: [] }));
   private readonly directory: string;
-  private lastCompression: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = createSerialQueue();
   private hasRecoveredShots = false;
 
   constructor(
@@ -97,9 +98,7 @@ export class CaptureQueue {
         shot.cameraUri = undefined;
       }
       // A decoded 12-megapixel picture takes 48 MB, so only one is in memory at a time.
-      const compression = this.lastCompression.then(() => this.attachPhoto(itemId));
-      this.lastCompression = Promise.allSettled([compression]);
-      await compression;
+      await this.runSerially(() => this.attachPhoto(itemId));
     } catch (error) {
       this.state.setState(({ failures }) => ({ failures: [...failures, { shot, error }] }));
     } finally {

@@ -2,6 +2,7 @@ import { buildArea, buildContainer, buildUnit } from '@/testing/recordBuilders';
 
 import { buildInventory } from '../../inventoryIndex';
 import { PAPER_SIZES, POINTS_PER_MM } from '../../paperSizes';
+import { ignoreProgress } from '../../progress';
 import { layOutLabel } from '../labelLayout';
 import { listContainersWithin } from '../labelSelection';
 import { renderLabelSheetHtml } from '../labelSheetHtml';
@@ -73,7 +74,7 @@ test('omits the code of a container whose QR label is off', () => {
 test('escapes markup in a name', async () => {
   const pages = paginateLabels([buildContainer('unit', { name: '<b>&</b>' })], options);
 
-  const source = await renderLabelSheetHtml({ title: 'Labels', format, pages }, async () => {});
+  const source = await renderLabelSheetHtml({ title: 'Labels', format, pages }, ignoreProgress);
 
   expect(source).toContain('>&lt;b&gt;&amp;&lt;/b&gt;</text>');
 });
