@@ -1,10 +1,12 @@
+import type { ReportProgress } from '@/core/progress';
+
 export type Unsubscribe = () => void;
 
 export interface PickedDocument {
   name: string;
   byteCount: number;
   /** Reads the whole file into one buffer of `byteCount` bytes. Check the size first. */
-  readBytes: (signal?: AbortSignal) => Promise<Uint8Array>;
+  readBytes: (reportProgress: ReportProgress) => Promise<Uint8Array>;
 }
 
 export interface DocumentPicker {

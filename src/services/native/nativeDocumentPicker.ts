@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { FileMode, type File } from 'expo-file-system';
 
-import { yieldToEventLoop } from '@/core/scheduling';
+import type { ReportProgress } from '@/core/progress';
 import type { DocumentPicker } from '@/services/device/deviceServices';
 import { TEMPORARY_DIRECTORY } from '@/services/files/fileStore';
 
@@ -12,14 +12,13 @@ const PICKED_DOCUMENT_PATH = `${TEMPORARY_DIRECTORY}/picked-document`;
 const CHUNK_BYTE_COUNT = 8 * 1024 * 1024;
 
 /** `File.bytes()` would hold a second, native copy of the file, which exceeds Android's heap. */
-async function readInChunks(file: File, signal?: AbortSignal): Promise<Uint8Array> {
+async function readInChunks(file: File, reportProgress: ReportProgress): Promise<Uint8Array> {
   const bytes = new Uint8Array(file.size);
   const handle = file.open(FileMode.ReadOnly);
   try {
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-      if (signal?.aborted) throw new Error(`Reading ${file.uri} was aborted at offset ${offset}`);
+      await reportProgress(offset / bytes.length);
       bytes.set(handle.readBytes(CHUNK_BYTE_COUNT), offset);
-      await yieldToEventLoop();
     }
   } finally {
     handle.close();
@@ -39,7 +38,7 @@ export const nativeDocumentPicker: DocumentPicker = {
     return {
       name: asset.name,
       byteCount: file.size,
-      readBytes: (signal) => readInChunks(file, signal),
+      readBytes: (reportProgress) => readInChunks(file, reportProgress),
     };
   },
 };
