@@ -84,12 +84,20 @@ export const AREA_COLOR_NAMES: Record<(typeof AREA_COLORS)[number], string> = {
   '#0F9BB0': 'Teal',
 };
 
+const MAX_QUOTED_NAME_LENGTH = 40;
+
+function abbreviateName(name: string): string {
+  const prefix = Array.from(name).slice(0, MAX_QUOTED_NAME_LENGTH).join('');
+  return prefix === name ? name : `${prefix}…`;
+}
+
 export function describeLayoutProblem(
   problem: LayoutProblem,
   areas: readonly { id: string; name: string }[],
   lengthUnit: LengthUnit,
 ): string {
-  const quoteName = (areaId: string): string => `“${areas.find(({ id }) => id === areaId)?.name}”`;
+  const quoteName = (areaId: string): string =>
+    `“${abbreviateName(areas.find(({ id }) => id === areaId)?.name ?? '')}”`;
   const name = quoteName(problem.areaId);
   switch (problem.code) {
     case 'overlap':

@@ -24,8 +24,10 @@ export interface MapFrame extends Size {
 
 const MAX_SCALE = 96;
 const MIN_ZOOM_RANGE = 2;
+/** A zoomed floor pans this many points further, so no corner stays under the zoom controls. */
+const MAX_OVERSCROLL = 40;
 /** A narrow floor opens zoomed in until its shorter side measures this many points. */
-const MIN_INITIAL_SIDE = 100;
+const MIN_INITIAL_SIDE = 140;
 /** A revealed area is enlarged until its shorter side measures this many points. */
 const MIN_REVEALED_SIDE = 72;
 /** A revealed area whose longer side measures at least this many points keeps the scale. */
@@ -57,8 +59,10 @@ export function getMaxScale(frame: MapFrame): number {
 
 function clampOffset(offset: number, floorSize: number, viewSize: number, padding: number): number {
   'worklet';
-  const minOffset = viewSize - padding - floorSize;
-  return minOffset >= padding ? (viewSize - floorSize) / 2 : clamp(offset, minOffset, padding);
+  const overflow = floorSize + 2 * padding - viewSize;
+  if (overflow <= 0) return (viewSize - floorSize) / 2;
+  const margin = padding + Math.min(overflow, MAX_OVERSCROLL);
+  return clamp(offset, viewSize - floorSize - margin, margin);
 }
 
 /** Centres the floor on an axis where it fits, and otherwise keeps the view on the floor. */
@@ -104,7 +108,7 @@ export function getInitialViewport(frame: MapFrame): Viewport {
     MIN_INITIAL_SIDE / shorterSideFt,
     getScaleToFit(frame, { x: 0, y: 0, w: shorterSideFt, h: shorterSideFt }),
   );
-  const isNarrow = getMinScale(frame) < legibleScale / 2;
+  const isNarrow = getMinScale(frame) < legibleScale / 3;
   return isNarrow ? centerViewport(frame, getDoorBounds(floor), legibleScale) : fitViewport(frame);
 }
 

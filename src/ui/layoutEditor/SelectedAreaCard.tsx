@@ -108,5 +108,10 @@ function TwoLineCard({ title, subtitle, ...rowProps }: ListRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: { ...centeredColumnStyle, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  container: {
+    ...centeredColumnStyle,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 });

@@ -8,8 +8,8 @@ import type { Selection } from '@/ui/records';
 import { ContainerListRow, GroupListRow, ItemListRow } from './AreaListRows';
 import type { AreaListState } from './useAreaList';
 
-/** The share of the list that stays above a container or item that it scrolls to. */
-const CONTENT_OFFSET_RATIO = 0.28;
+/** The usual height of a highlighted item, which the list centres. */
+const HIGHLIGHTED_ROW_HEIGHT = 88;
 
 interface AreaListProps {
   list: AreaListState;
@@ -29,8 +29,8 @@ export function AreaList({
     const flashList = listRef.current;
     const index = rows.findIndex(({ record }) => record.id === recordId);
     if (!flashList || index === -1) return;
-    const offsetRatio = rows[index]?.type === 'group' ? 0 : CONTENT_OFFSET_RATIO;
-    const viewOffset = -offsetRatio * flashList.getWindowSize().height;
+    const spareHeight = Math.max(0, flashList.getWindowSize().height - HIGHLIGHTED_ROW_HEIGHT);
+    const viewOffset = rows[index]?.type === 'group' ? 0 : -spareHeight / 2;
     // The first scroll relies on estimated row heights, and measures the rows for the second.
     await flashList.scrollToIndex({ index, viewOffset, animated: false });
     await listRef.current?.scrollToIndex({ index, viewOffset, animated: false });

@@ -26,10 +26,17 @@ interface BottomSheetLayoutProps {
   unitSize: UnitSize;
   map: ReactNode;
   list: ReactNode;
+  /** Raises the sheet when it turns true, and lowers it when it turns false. */
+  isListFocused: boolean;
 }
 
 /** The list rests on the height that the unit's proportions leave, and can cover the map. */
-export function BottomSheetLayout({ unitSize, map, list }: BottomSheetLayoutProps): ReactElement {
+export function BottomSheetLayout({
+  unitSize,
+  map,
+  list,
+  isListFocused,
+}: BottomSheetLayoutProps): ReactElement {
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const floorHeight = ((width - 2 * MAP_PADDING) * unitSize.lengthFt) / unitSize.widthFt;
@@ -53,6 +60,7 @@ export function BottomSheetLayout({ unitSize, map, list }: BottomSheetLayoutProp
           <View style={{ height: height - restingHeight }}>{map}</View>
           {/* Content panning is off, because it locks the list's scrolling in a resting sheet. */}
           <BottomSheet
+            index={isListFocused ? 1 : 0}
             snapPoints={snapPoints}
             animateOnMount={false}
             enableDynamicSizing={false}

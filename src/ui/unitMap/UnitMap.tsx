@@ -14,11 +14,14 @@ import { routes } from '@/ui/navigation/routes';
 import type { AreaListState } from './useAreaList';
 
 export function UnitMap({ unit, list }: { unit: Unit; list: AreaListState }): ReactElement {
-  const inventory = useInventory();
   const { canEdit } = useUnitAccess(unit.id);
-  const areas = inventory.listChildren(unit.id, 'area');
+  const areas = useInventory().listChildren(unit.id, 'area');
   const invalidAreaIds = useInvalidAreaIds(unit, areas);
   const mapViewport = useMapViewport(unit, list.focusedBounds);
+  // The list's counts follow the tag filter, so the map shows where a tag's items are.
+  const itemCountsByAreaId = new Map(
+    list.rows.filter((row) => row.type === 'group').map((row) => [row.record.id, row.itemCount]),
+  );
   const openLayoutRepair = (): void => router.push(routes.editLayout(unit.id, { action: 'fix' }));
 
   return (
@@ -31,7 +34,7 @@ export function UnitMap({ unit, list }: { unit: Unit; list: AreaListState }): Re
         mapViewport={mapViewport}
         areas={areas.map((area) => ({
           ...area,
-          detail: mapText.itemCount(inventory.getTotals(area.id).itemCount),
+          detail: mapText.itemCount(itemCountsByAreaId.get(area.id) ?? 0),
           isInvalid: invalidAreaIds.has(area.id),
         }))}
         selectedAreaId={list.activeLocation.area?.id}

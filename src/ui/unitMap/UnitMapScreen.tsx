@@ -108,7 +108,12 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
       {isWide ? (
         <SideBySideLayout map={map} list={areaList} actionBar={canEdit && editBar} />
       ) : (
-        <BottomSheetLayout unitSize={unit} map={map} list={areaList} />
+        <BottomSheetLayout
+          unitSize={unit}
+          map={map}
+          list={areaList}
+          isListFocused={selection.isActive}
+        />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getFloorCoverage } from '@/core/layout/floor';
 import { clamp } from '@/core/layout/snapping';
@@ -20,11 +20,14 @@ import { routes } from '@/ui/navigation/routes';
 import { spacing } from '@/ui/theme';
 
 const MAP_WIDTH = 82;
+const NARROW_MAP_WIDTH = 52;
+const NARROW_WINDOW_WIDTH = 360;
 const MIN_MAP_HEIGHT = 64;
 const MAX_MAP_HEIGHT = 110;
 
 export function UnitCard({ unit }: { unit: Unit }): ReactElement {
   const { lengthUnit } = usePreferences();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const store = useRecordStore();
   const inventory = useInventory();
   const grant = useStoreDocument(unitGrantsDocument)[unit.id];
@@ -35,7 +38,8 @@ export function UnitCard({ unit }: { unit: Unit }): ReactElement {
 
   const areas = inventory.listChildren(unit.id, 'area');
   const size = formatSize(unit.widthFt, unit.lengthFt, lengthUnit);
-  const proportionalHeight = Math.round((MAP_WIDTH * unit.lengthFt) / unit.widthFt);
+  const mapWidth = windowWidth / fontScale < NARROW_WINDOW_WIDTH ? NARROW_MAP_WIDTH : MAP_WIDTH;
+  const proportionalHeight = Math.round((mapWidth * unit.lengthFt) / unit.widthFt);
   const mapHeight = clamp(proportionalHeight, MIN_MAP_HEIGHT, MAX_MAP_HEIGHT);
 
   return (
@@ -44,7 +48,7 @@ export function UnitCard({ unit }: { unit: Unit }): ReactElement {
         hasChevron
         onPress={() => router.push(routes.unit(unit.id))}
         style={styles.row}
-        leading={<MiniMap unit={unit} areas={areas} width={MAP_WIDTH} height={mapHeight} />}
+        leading={<MiniMap unit={unit} areas={areas} width={mapWidth} height={mapHeight} />}
         title={
           <AppText variant="heading" numberOfLines={2}>
             {unit.name}
