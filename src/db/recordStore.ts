@@ -1,5 +1,6 @@
 import type { Inventory } from '@/core/inventory';
 import { InventoryIndex } from '@/core/inventoryIndex';
+import { createSerialQueue } from '@/core/serialQueue';
 
 import type { StoreDocument } from './documents';
 import { StorageError, type KeyValueStorage } from './keyValueStorage';
@@ -12,14 +13,12 @@ export type CommitListener = (changedIds: readonly string[]) => void;
 
 /** One account's records and documents, held in memory and written through to storage. */
 export class RecordStore implements StoreReader {
-  private readonly storage: KeyValueStorage;
-  private readonly data: StoredData;
   private readonly syncedEntries = new Map<string, RecordEntry>();
   private readonly unsyncedEntries = new Map<string, RecordEntry>();
   private readonly index = new InventoryIndex();
   private readonly listeners = new Set<CommitListener>();
+  private readonly runSerially = createSerialQueue();
   private inventory = this.index.createView();
-  private lastCommit: Promise<unknown> = Promise.resolve();
   private isClosed = false;
 
   /** Rejects with a `StorageError` and leaves the storage untouched if it cannot be read. */
@@ -27,9 +26,10 @@ export class RecordStore implements StoreReader {
     return new RecordStore(storage, await readStoredData(storage));
   }
 
-  private constructor(storage: KeyValueStorage, data: StoredData) {
-    this.storage = storage;
-    this.data = data;
+  private constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly data: StoredData,
+  ) {
     data.buckets.forEach((bucket) => bucket.forEach((entry) => this.addEntry(entry)));
   }
 
@@ -66,21 +66,18 @@ export class RecordStore implements StoreReader {
     if (this.isClosed) {
       return Promise.reject(new StorageError('write_failed', 'commit on a closed RecordStore'));
     }
-    const result = this.lastCommit.then(async () => {
+    return this.runSerially(async () => {
       const transaction = new Transaction(this);
       const value = await update(transaction);
       await this.persistTransaction(transaction);
       return value;
     });
-    // The caller receives the rejection; the queue only needs to know that the commit ended.
-    this.lastCommit = result.catch(() => undefined);
-    return result;
   }
 
   /** Waits for queued commits and refuses later ones, so that the storage can be opened again. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.lastCommit;
+    await this.runSerially(() => Promise.resolve());
   }
 
   private async persistTransaction({ entryWrites, documentWrites }: Transaction): Promise<void> {

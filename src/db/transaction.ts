@@ -13,11 +13,8 @@ export class Transaction implements StoreReader {
   /** `undefined` marks a removal. */
   readonly entryWrites = new Map<string, RecordEntry | undefined>();
   readonly documentWrites = new Map<string, unknown>();
-  private readonly committed: StoreReader;
 
-  constructor(committed: StoreReader) {
-    this.committed = committed;
-  }
+  constructor(private readonly committed: StoreReader) {}
 
   getEntry(id: string): RecordEntry | undefined {
     return this.entryWrites.has(id) ? this.entryWrites.get(id) : this.committed.getEntry(id);

@@ -1,6 +1,7 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import type { RecordStore } from '@/db/recordStore';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { Repositories } from '@/repositories/repositories';
 
 interface InventoryContextValue {
@@ -9,6 +10,7 @@ interface InventoryContextValue {
 }
 
 const InventoryContext = createContext<InventoryContextValue | undefined>(undefined);
+InventoryContext.displayName = 'InventoryContext';
 
 export function InventoryProvider({
   store,
@@ -20,7 +22,5 @@ export function InventoryProvider({
 }
 
 export function useInventoryContext(): InventoryContextValue {
-  const value = useContext(InventoryContext);
-  if (!value) throw new Error('useInventoryContext requires an InventoryProvider ancestor');
-  return value;
+  return useRequiredContext(InventoryContext);
 }

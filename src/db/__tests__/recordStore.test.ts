@@ -1,6 +1,7 @@
-import { createTestRepositories, seedStore } from '@/testing/createTestRepositories';
+import { createTestRepositories } from '@/testing/createTestRepositories';
 import { MemoryStorage } from '@/testing/memoryStorage';
 import { buildItem, buildUnit } from '@/testing/recordBuilders';
+import { seedStore } from '@/testing/seedStore';
 
 import { planDocument } from '../documents';
 import { RecordStore } from '../recordStore';
