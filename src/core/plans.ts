@@ -18,7 +18,7 @@ export const PLAN_LIMITS: Record<Plan, PlanUsage> = {
   premium: { unitCount: 10, photoCount: 1000, photoBytes: 1000 * BYTES_PER_MEGABYTE },
 };
 
-const PLAN_LIMIT_NAMES: readonly PlanLimitName[] = ['unitCount', 'photoCount', 'photoBytes'];
+export const PLAN_LIMIT_NAMES: readonly PlanLimitName[] = ['unitCount', 'photoCount', 'photoBytes'];
 
 export function isPaidPlan(plan: Plan): boolean {
   return plan !== 'free';

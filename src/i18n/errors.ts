@@ -5,12 +5,21 @@ import { describeLimitProblem } from './limits';
 import { describeFieldProblem } from './validation';
 
 const UNEXPECTED_ERROR_TEXT = 'Something went wrong. Please try again.';
+const SERVER_ERROR_TEXT = 'Stowmap’s server has a problem. Try again in a few minutes.';
 
 const TEXT_BY_ERROR_CODE: Record<string, string> = {
   write_failed: 'That wasn’t saved. Check that this phone has free space, then try again.',
   value_too_large: 'That wasn’t saved: there is too much text to store. Shorten some long notes.',
   offline: 'You’re offline. Connect to the internet and try again.',
   timeout: 'Stowmap took too long to answer. Check your connection and try again.',
+  unexpected_response:
+    'This network is blocking Stowmap. Sign in to the Wi-Fi or use another network.',
+  session_expired: 'Sign in again to continue. Everything on this phone is safe.',
+  rate_limited: 'That was too many tries. Wait a few minutes and try again.',
+  share_revoked: 'This unit is no longer shared with you.',
+  internal: SERVER_ERROR_TEXT,
+  database_unavailable: SERVER_ERROR_TEXT,
+  storage_unavailable: SERVER_ERROR_TEXT,
 };
 
 const LAYOUT_PROBLEM_TEXT: Record<LayoutProblem['code'], string> = {
@@ -38,8 +47,11 @@ function describeInventoryProblem(problem: InventoryProblem): string {
   }
 }
 
+export function describeErrorCode(code: string): string {
+  return TEXT_BY_ERROR_CODE[code] ?? UNEXPECTED_ERROR_TEXT;
+}
+
 export function describeError(error: unknown): string {
   if (error instanceof InventoryError) return describeInventoryProblem(error.problem);
-  if (error instanceof CodedError) return TEXT_BY_ERROR_CODE[error.code] ?? UNEXPECTED_ERROR_TEXT;
-  return UNEXPECTED_ERROR_TEXT;
+  return error instanceof CodedError ? describeErrorCode(error.code) : UNEXPECTED_ERROR_TEXT;
 }

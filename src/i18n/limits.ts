@@ -8,7 +8,7 @@ export const PLAN_NAMES: Record<Plan, string> = { free: 'Free', plus: 'Plus', pr
 
 export function describePlanAllowance(plan: Plan, limit: PlanLimitName): string {
   const amount = PLAN_LIMITS[plan][limit];
-  if (limit === 'photoBytes') return `${formatNumber(amount / BYTES_PER_MEGABYTE)} MB of photos`;
+  if (limit === 'photoBytes') return `${formatNumber(amount / BYTES_PER_MEGABYTE)} MB`;
   return formatCount(amount, limit === 'unitCount' ? 'unit' : 'photo');
 }
 

@@ -1,0 +1,1 @@
+export { ConflictReviewScreen as default } from '@/ui/sync/ConflictReviewScreen';

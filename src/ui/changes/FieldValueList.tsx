@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EDITABLE_FIELDS, type EditableValues } from '@/core/differences';
+import type { InventoryRecord } from '@/core/records';
+import { countRecords } from '@/core/totals';
+import { FIELD_NAMES, fieldValueText } from '@/i18n/changes';
+import { describeContents } from '@/i18n/records';
+import { AppText } from '@/ui/components';
+import { spacing } from '@/ui/theme';
+
+import { useFieldFormatter } from './useFieldFormatter';
+
+interface FieldValueListProps {
+  values: EditableValues;
+  contents?: readonly InventoryRecord[];
+  /** An empty value matters in an edit, where it means that the field was cleared. */
+  showsEmptyValues?: boolean;
+}
+
+export function FieldValueList({
+  values,
+  contents = [],
+  showsEmptyValues,
+}: FieldValueListProps): ReactElement {
+  const formatField = useFieldFormatter();
+  const rows = EDITABLE_FIELDS.filter((field) => field in values)
+    .map((field) => ({ name: FIELD_NAMES[field], text: formatField(field, values[field]) }))
+    .filter(({ text }) => showsEmptyValues || text !== fieldValueText.empty);
+  if (contents.some(({ type }) => type !== 'photo')) {
+    rows.push({ name: fieldValueText.contents, text: describeContents(countRecords(contents)) });
+  }
+
+  return (
+    <View style={styles.list}>
+      {rows.map(({ name, text }) => (
+        <View key={name}>
+          <AppText variant="caption">{name}</AppText>
+          <AppText selectable>{text}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.md } });
