@@ -40,11 +40,11 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user_id_index ON sessions (user_id);
 
 CREATE TABLE rate_limit_windows (
-    rule        text NOT NULL,
-    subject     text NOT NULL,
-    event_count integer NOT NULL,
-    expires_at  timestamptz NOT NULL,
-    PRIMARY KEY (rule, subject)
+    rule         text NOT NULL,
+    subject_hash bytea NOT NULL,
+    event_count  integer NOT NULL,
+    expires_at   timestamptz NOT NULL,
+    PRIMARY KEY (rule, subject_hash)
 );
 
 -- +goose Down

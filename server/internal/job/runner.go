@@ -16,8 +16,8 @@ import (
 )
 
 const (
-	workerCount        = 4
-	retryCheckInterval = time.Second
+	workerCount       = 4
+	queuePollInterval = 250 * time.Millisecond
 )
 
 // Runner enqueues and processes jobs. All fields are required.
@@ -41,7 +41,8 @@ func (r *Runner) Run(ctx context.Context) error {
 		Queues:                   map[string]int{r.Queue: 1},
 		Concurrency:              workerCount,
 		RetryDelayFunc:           computeRetryDelay,
-		DelayedTaskCheckInterval: retryCheckInterval,
+		TaskCheckInterval:        queuePollInterval,
+		DelayedTaskCheckInterval: queuePollInterval,
 		ErrorHandler:             asynq.ErrorHandlerFunc(r.logFailure),
 		Logger:                   asynqLogger{r.Logger.With("component", "asynq")},
 		LogLevel:                 asynq.WarnLevel,

@@ -39,10 +39,11 @@ func NewDatabaseLimiter(db *gorm.DB, clock clock.Clock) *DatabaseLimiter {
 	return &DatabaseLimiter{db: db, clock: clock}
 }
 
+// countEventSQL hashes the subject, which can be an address and outlives a deleted account.
 const countEventSQL = `
-	INSERT INTO rate_limit_windows AS stored (rule, subject, event_count, expires_at)
-	VALUES (@rule, @subject, 1, @expires_at)
-	ON CONFLICT (rule, subject) DO UPDATE SET
+	INSERT INTO rate_limit_windows AS stored (rule, subject_hash, event_count, expires_at)
+	VALUES (@rule, sha256(convert_to(@subject, 'UTF8')), 1, @expires_at)
+	ON CONFLICT (rule, subject_hash) DO UPDATE SET
 		event_count = CASE WHEN stored.expires_at > @now THEN stored.event_count + 1 ELSE 1 END,
 		expires_at = CASE WHEN stored.expires_at > @now THEN stored.expires_at ELSE excluded.expires_at END
 	RETURNING event_count`

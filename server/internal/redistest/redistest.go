@@ -9,9 +9,11 @@ import (
 	"testing"
 
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
 	"stowmap/server/internal/config"
+	"stowmap/server/internal/waittest"
 )
 
 // CheckServer returns an error that says what to do if Redis is unreachable.
@@ -39,6 +41,24 @@ func CreateNamespace(tb testing.TB) config.Redis {
 	cfg.Namespace = "stowmap_test_" + rand.Text()
 	tb.Cleanup(func() { require.NoError(tb, DeleteNamespace(context.Background(), cfg)) })
 	return cfg
+}
+
+// OpenClient returns a client that is closed when the test ends.
+func OpenClient(tb testing.TB, cfg config.Redis) *redis.Client {
+	tb.Helper()
+	client, err := cfg.NewClient()
+	require.NoError(tb, err)
+	tb.Cleanup(func() { require.NoError(tb, client.Close()) })
+	return client
+}
+
+// WaitForSubscribers returns once instanceCount instances receive the namespace's live updates.
+func WaitForSubscribers(tb testing.TB, cfg config.Redis, instanceCount int64) {
+	tb.Helper()
+	client := OpenClient(tb, cfg)
+	waittest.Until(tb, "the instances subscribe", func() bool {
+		return client.PubSubNumSub(tb.Context(), cfg.Namespace).Val()[cfg.Namespace] == instanceCount
+	})
 }
 
 // DeleteNamespace deletes the job queue of cfg.Namespace and the counters that asynq keeps for it.

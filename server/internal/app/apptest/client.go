@@ -14,6 +14,7 @@ import (
 
 	"stowmap/server/api"
 	"stowmap/server/internal/apperror"
+	"stowmap/server/internal/mail/mailtest"
 )
 
 // Object is a JSON object.
@@ -22,7 +23,7 @@ type Object = map[string]any
 // RawBody is a request body that is sent as it is. Any other body is encoded as JSON.
 type RawBody struct {
 	ContentType string
-	Reader      io.Reader
+	Data        []byte
 }
 
 // Client calls the API as one device. Without an AccessToken it is signed out.
@@ -46,6 +47,15 @@ func NewClient(tb testing.TB, baseURL string) *Client {
 	return &Client{BaseURL: baseURL, Header: http.Header{}, DeviceID: uuid.New(), httpClient: httpClient}
 }
 
+// SignInByMail signs in with the code that the server sends to smtp.
+func (c *Client) SignInByMail(tb testing.TB, smtp *mailtest.Server, email string) {
+	tb.Helper()
+	c.Call(tb, http.MethodPost, "/auth/code/request", Object{"email": email}).RequireStatus(tb, http.StatusNoContent)
+	response := c.Call(tb, http.MethodPost, "/auth/code/verify", Object{"email": email, "code": smtp.ReadLatestCode(tb, email)})
+	session := DecodeBody[api.Session](tb, response, http.StatusOK)
+	c.UserID, c.Email, c.AccessToken, c.RefreshToken = session.User.ID, email, session.AccessToken, session.RefreshToken
+}
+
 // Call sends a request and fails the test if no response arrives.
 func (c *Client) Call(tb testing.TB, method, path string, body any) Response {
 	tb.Helper()
@@ -60,7 +70,7 @@ func (c *Client) Send(ctx context.Context, method, path string, body any) (Respo
 	if err != nil {
 		return Response{}, err
 	}
-	request, err := http.NewRequestWithContext(ctx, method, c.BaseURL+path, rawBody.Reader)
+	request, err := http.NewRequestWithContext(ctx, method, c.BaseURL+path, bytes.NewReader(rawBody.Data))
 	if err != nil {
 		return Response{}, err
 	}
@@ -84,7 +94,7 @@ func encodeBody(body any) (RawBody, error) {
 		return rawBody, nil
 	}
 	encoded, err := json.Marshal(body)
-	return RawBody{ContentType: "application/json", Reader: bytes.NewReader(encoded)}, err
+	return RawBody{ContentType: "application/json", Data: encoded}, err
 }
 
 // Response is a complete HTTP response.

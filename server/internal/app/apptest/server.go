@@ -66,6 +66,7 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 		stop()
 		require.NoError(tb, <-serveResult)
 	})
+	redistest.WaitForSubscribers(tb, server.Config.Redis, 1)
 	return server
 }
 

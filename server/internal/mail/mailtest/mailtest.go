@@ -6,16 +6,17 @@ import (
 	"mime/quotedprintable"
 	"net"
 	netmail "net/mail"
-	"net/netip"
 	"regexp"
 	"slices"
 	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
 	"stowmap/server/internal/config"
+	"stowmap/server/internal/waittest"
 )
 
 var codePattern = regexp.MustCompile(`\b\d{6}\b`)
@@ -28,50 +29,50 @@ type Message struct {
 
 // Server is an SMTP server without TLS or authentication.
 type Server struct {
-	address  netip.AddrPort
-	listener net.Listener
+	listener *interruptibleListener
 
 	mu                  sync.Mutex
 	messagesByRecipient map[string][]Message
 }
 
-// StartServer returns a listening Server that stops when the test ends.
+// StartServer returns a listening Server that is closed when the test ends.
 func StartServer(tb testing.TB) *Server {
 	tb.Helper()
-	server := &Server{address: netip.MustParseAddrPort("127.0.0.1:0"), messagesByRecipient: map[string][]Message{}}
-	server.Start(tb)
-	tb.Cleanup(func() { server.Stop(tb) })
+	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(tb, err)
+	server := &Server{listener: &interruptibleListener{Listener: listener}, messagesByRecipient: map[string][]Message{}}
+
+	backend := smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil })
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- smtp.NewServer(backend).Serve(server.listener) }()
+	tb.Cleanup(func() {
+		require.NoError(tb, listener.Close())
+		require.ErrorIs(tb, <-serveResult, net.ErrClosed)
+	})
 	return server
 }
 
-// Start listens again on the same port after Stop.
-func (s *Server) Start(tb testing.TB) {
-	tb.Helper()
-	listener, err := net.ListenTCP("tcp", net.TCPAddrFromAddrPort(s.address))
-	require.NoError(tb, err)
-	s.listener = listener
-	s.address = netip.MustParseAddrPort(listener.Addr().String())
-	backend := smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: s}, nil })
-	go smtp.NewServer(backend).Serve(listener) //nolint:errcheck // Serve returns an error when Stop closes the listener.
-}
+// Stop makes the server drop every new connection. It keeps the port, which another process could
+// otherwise take before Resume.
+func (s *Server) Stop() { s.listener.isStopped.Store(true) }
 
-// Stop makes the server refuse connections.
-func (s *Server) Stop(tb testing.TB) {
-	tb.Helper()
-	if s.listener != nil {
-		require.NoError(tb, s.listener.Close())
-		s.listener = nil
-	}
-}
+// Resume undoes Stop.
+func (s *Server) Resume() { s.listener.isStopped.Store(false) }
+
+// CountDroppedConnections returns the number of connections that arrived while it was stopped.
+func (s *Server) CountDroppedConnections() int64 { return s.listener.droppedCount.Load() }
 
 // Config returns the settings that deliver mail to the server.
 func (s *Server) Config() config.SMTP {
-	return config.SMTP{
-		Host:     s.address.Addr().String(),
-		Port:     int(s.address.Port()),
-		Security: "none",
-		From:     "Stowmap <no-reply@stowmap.test>",
-	}
+	address := s.listener.Addr().(*net.TCPAddr)
+	return config.SMTP{Host: address.IP.String(), Port: address.Port, Security: "none", From: "Stowmap <no-reply@stowmap.test>"}
+}
+
+// WaitForMessage returns the first message delivered to recipient.
+func (s *Server) WaitForMessage(tb testing.TB, recipient string) Message {
+	tb.Helper()
+	waittest.Until(tb, "mail to "+recipient+" arrives", func() bool { return len(s.ListMessages(recipient)) > 0 })
+	return s.ListMessages(recipient)[0]
 }
 
 // ListMessages returns the messages delivered to recipient, oldest first.
@@ -89,6 +90,26 @@ func (s *Server) ReadLatestCode(tb testing.TB, recipient string) string {
 	code := codePattern.FindString(messages[len(messages)-1].Body)
 	require.NotEmpty(tb, code, "code in the latest message to %s", recipient)
 	return code
+}
+
+type interruptibleListener struct {
+	net.Listener
+
+	isStopped    atomic.Bool
+	droppedCount atomic.Int64
+}
+
+func (l *interruptibleListener) Accept() (net.Conn, error) {
+	for {
+		conn, err := l.Listener.Accept()
+		if err != nil || !l.isStopped.Load() {
+			return conn, err
+		}
+		l.droppedCount.Add(1)
+		if err := conn.Close(); err != nil {
+			return nil, err
+		}
+	}
 }
 
 type session struct {
