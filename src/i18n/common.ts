@@ -1,5 +1,3 @@
-export { formatCount, formatNumber as formatInteger } from './counts';
-
 export const commonText = {
   back: 'Back',
   cancel: 'Cancel',

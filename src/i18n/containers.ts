@@ -5,7 +5,7 @@ export const containerText = {
   editContainer: 'Edit container',
   deleteContainer: 'Delete container',
   labelId: 'Label ID',
-  labelIdHint: 'Write this on the box, large enough to read from the door.',
+  labelIdHint: 'Write this on the box in large letters.',
   duplicateLabelId: (labelId: string, location: string) =>
     `${labelId} is already in ${location}. You can still save, but the two will be hard to tell apart.`,
   name: 'Name',
@@ -13,7 +13,7 @@ export const containerText = {
   stackPosition: 'Position in stack',
   stackPositions: { none: 'Not set', top: 'Top', middle: 'Middle', bottom: 'Bottom' },
   addMany: 'Add many containers',
-  addManyDescription: 'Number a whole run, such as B-1 to B-120',
+  addManyDescription: 'B-1 to B-120 in one step',
   contents: (itemCount: number, totalValue?: string) =>
     [formatCount(itemCount, 'item'), totalValue].filter(Boolean).join(' · '),
   emptyTitle: 'Nothing listed yet',

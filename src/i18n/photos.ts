@@ -18,6 +18,18 @@ export const photoText = {
   next: 'Next photo',
   importFailed:
     'That photo couldn’t be added. Check that this phone has free space, or try another.',
+  pending: (count: number) => `${formatCount(count, 'photo')} waiting to upload.`,
+  localOnly: 'On the Free plan, photos stay on this phone.',
+  onOtherDevice: (count: number) =>
+    `${formatCount(count, 'photo is', 'photos are')} only on another phone.`,
+  uploadFailed: (count: number) =>
+    `${formatCount(count, 'photo')} couldn’t be uploaded. Your photos are safe on this phone.`,
+  overQuota: (count: number) =>
+    `The plan’s cloud storage is full, so ${formatCount(count, 'photo stays', 'photos stay')} on this phone.`,
+  downloading: 'Downloading the full photo…',
+  downloadFailed: 'The full photo couldn’t be downloaded',
+  notUploadedTitle: 'This photo is only on another phone',
+  notUploadedMessage: 'It appears here once that phone uploads it, which needs Plus or Premium.',
   openSettings: 'Open Settings',
   denied: {
     camera: {

@@ -10,6 +10,7 @@ import { goBack } from '@/ui/navigation/goBack';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
+  saveLabel?: string;
   form: UseFormReturn<Values>;
   /** Receives valid values. May resolve to the screen that replaces the form. */
   onSave: (values: Values) => Promise<Href | void>;
@@ -19,6 +20,7 @@ interface FormScreenProps<Values extends FieldValues> {
 /** A modal form with Cancel and Save. It stays open, with its input, when `onSave` rejects. */
 export function FormScreen<Values extends FieldValues>({
   title,
+  saveLabel = commonText.save,
   form,
   onSave,
   children,
@@ -38,7 +40,7 @@ export function FormScreen<Values extends FieldValues>({
       title={title}
       footer={
         <BottomBar>
-          <Button label={commonText.save} isLoading={save.isRunning} onPress={save.run} />
+          <Button label={saveLabel} isLoading={save.isRunning} onPress={save.run} />
         </BottomBar>
       }
     >

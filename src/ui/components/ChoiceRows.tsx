@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -16,13 +14,14 @@ interface RadioRowProps extends Omit<ListRowProps, 'leading'> {
 
 /** Belongs in a parent with `role="radiogroup"`. */
 export function RadioRow(props: RadioRowProps): ReactElement {
+  const styles = useStyles();
   const { isSelected } = props;
   return (
     <ListRow
       {...props}
       role="radio"
       aria-checked={isSelected}
-      leading={<Icon icon={isSelected ? CircleDot : Circle} />}
+      leading={<View style={styles.radio}>{isSelected && <View style={styles.radioDot} />}</View>}
     />
   );
 }
@@ -80,6 +79,16 @@ export function SwitchRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  radio: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.textPrimary,
+    borderRadius: radii.pill,
+  },
+  radioDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.primary },
   checkbox: {
     width: 22,
     height: 22,

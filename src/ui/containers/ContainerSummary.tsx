@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Container, RecordLocation } from '@/core/records';
 import { locationText, recordText } from '@/i18n/records';
 import { AppText, IconButton, ListRow, RowGroup } from '@/ui/components';
+import { QrCard } from '@/ui/labels/QrCard';
 import { routes } from '@/ui/navigation/routes';
 import { DirectionsText, LabelId, LocationLine } from '@/ui/records';
 import { spacing } from '@/ui/theme';
@@ -41,6 +42,7 @@ export function ContainerSummary({ container, location }: ContainerSummaryProps)
           />
         )}
       </View>
+      <QrCard container={container} />
       {container.notes !== '' && (
         <RowGroup>
           <ListRow

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CaptureMonitor } from '@/ui/capture/CaptureMonitor';
 import { OverlayProvider } from '@/ui/components';
 import { useTheme } from '@/ui/theme';
 
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
+      <CaptureMonitor />
       <Stack
         screenOptions={({ route }) => getScreenOptions(route.name)}
         screenLayout={({ route, children }) => (

@@ -26,7 +26,7 @@ export function FullPhoto({ photoId, label, viewport, isCurrent }: FullPhotoProp
       <Image
         source={{ uri }}
         accessible
-        alt={label}
+        accessibilityLabel={label}
         contentFit="contain"
         allowDownscaling={false}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}

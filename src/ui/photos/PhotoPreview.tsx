@@ -32,7 +32,14 @@ export function PhotoPreview({
     if (isLoading)
       return <ActivityIndicator aria-hidden size="large" color={colors.textSecondary} />;
     if (uri === undefined) return <Icon icon={placeholderIcon} size={48} color="textSecondary" />;
-    return <Image source={{ uri }} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />;
+    return (
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        contentFit="contain"
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
 
   return (

@@ -15,6 +15,7 @@ import { PhotoThumbnail } from '@/ui/records';
 import { createThemedStyles, PRESSED_OPACITY, radii, spacing, useTheme } from '@/ui/theme';
 
 import { PhotoPickerNotice } from './PhotoPickerNotice';
+import { PhotoUploadNotice } from './PhotoUploadNotice';
 import { usePhotoPicker, type PhotoPicker } from './usePhotoPicker';
 
 const TILE_SIZE = 80;
@@ -29,7 +30,7 @@ interface PhotoSectionProps {
 export function PhotoSection({ recordId, unitId }: PhotoSectionProps): ReactElement | null {
   const styles = useStyles();
   const repositories = useRepositories();
-  const { canEdit } = useUnitAccess(recordId);
+  const { canEdit, isOwner } = useUnitAccess(recordId);
   const photos = useInventory().listChildren(recordId, 'photo');
   const picker = usePhotoPicker({
     unitId,
@@ -58,6 +59,7 @@ export function PhotoSection({ recordId, unitId }: PhotoSectionProps): ReactElem
         ))}
         {canEdit && <AddPhotoTile picker={picker} />}
       </View>
+      <PhotoUploadNotice photos={photos} isOwner={isOwner} />
       <PhotoPickerNotice picker={picker} />
     </View>
   );

@@ -14,9 +14,10 @@ import { getDisplayName } from '@/i18n/records';
 import { AppText, IconButton, Screen } from '@/ui/components';
 import { goBack } from '@/ui/navigation/goBack';
 import { MissingRecordScreen, useDeleteRecords } from '@/ui/records';
-import { ColorSchemeOverride, spacing } from '@/ui/theme';
+import { centeredColumnStyle, ColorSchemeOverride, spacing } from '@/ui/theme';
 
 import { FullPhoto } from './FullPhoto';
+import { PhotoDownloadNotice } from './PhotoDownloadNotice';
 
 export function PhotoViewerScreen({ photoId }: { photoId: string }): ReactElement {
   const inventory = useInventory();
@@ -88,6 +89,9 @@ function PhotoViewer({ owner, photos, initialIndex }: PhotoViewerProps): ReactEl
           )}
           onIndexChange={setIndex}
         />
+        <View style={styles.notice}>
+          {currentPhoto && <PhotoDownloadNotice photoId={currentPhoto.id} />}
+        </View>
       </View>
       {photos.length > 1 && (
         <View style={styles.pager}>
@@ -114,6 +118,12 @@ function PhotoViewer({ owner, photos, initialIndex }: PhotoViewerProps): ReactEl
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
+  notice: {
+    ...centeredColumnStyle,
+    position: 'absolute',
+    bottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -47,11 +47,13 @@ export function LocationLine({
   );
 }
 
-/** Without a `color`, draws the outline that stands for Unsorted. */
+/** Without a `color`, draws the gray dot that stands for Unsorted. */
 export function AreaDot({ color }: { color: string | undefined }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.dot, color === undefined ? styles.outline : { backgroundColor: color }]} />
+    <View
+      style={[styles.dot, color === undefined ? styles.unsorted : { backgroundColor: color }]}
+    />
   );
 }
 
@@ -66,5 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
   area: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
   dot: { width: 12, height: 12, borderRadius: radii.label },
-  outline: { borderWidth: 1.5, borderColor: colors.controlBorder },
+  unsorted: { backgroundColor: colors.controlBorder },
 }));

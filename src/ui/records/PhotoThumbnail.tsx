@@ -32,7 +32,7 @@ export function PhotoThumbnail({
           color="textSecondary"
         />
       ) : (
-        <Image source={{ uri }} recyclingKey={photoId} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={{ uri }} recyclingKey={photoId} style={StyleSheet.absoluteFill} />
       )}
     </View>
   );
