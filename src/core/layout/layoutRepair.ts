@@ -46,7 +46,8 @@ export function proposeLayoutRepair<Area extends PlacedArea>(
 
   const occupied = validAreas.map(({ bounds }) => bounds);
   const movedAreas: Area[] = [];
-  for (const area of invalidAreas) {
+  // Small areas are placed first, because a large one can still shrink into what they leave.
+  for (const area of invalidAreas.reverse()) {
     const bounds = findNearestValidBounds(floor, occupied, area.bounds);
     if (!bounds) continue;
     occupied.push(bounds);

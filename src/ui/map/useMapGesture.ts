@@ -54,7 +54,6 @@ export function useMapGesture({
       });
 
     const pinch = Gesture.Pinch()
-      .withTestId('map-pinch')
       .onChange(({ scaleChange, focalX: x, focalY: y }) => {
         liveViewport.set(zoomViewport(frame, liveViewport.get(), scaleChange, { x, y }));
       })

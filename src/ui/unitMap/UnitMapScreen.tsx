@@ -13,6 +13,7 @@ import { recordText } from '@/i18n/records';
 import { Chip, IconButton, Screen } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 import { MissingRecordScreen, SelectionBar, useSelection, useTagFilter } from '@/ui/records';
+import { SyncStatusChip } from '@/ui/sync/SyncStatusChip';
 import { useIsWideLayout } from '@/ui/theme';
 
 import { AddActionsBar } from './AddActionsBar';
@@ -80,6 +81,7 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
       footer={canEdit && !isWide && editBar}
       actions={
         <>
+          {isWide && <SyncStatusChip />}
           {!canEdit && (
             <View>
               <Chip icon={Eye} label={recordText.viewOnly} />

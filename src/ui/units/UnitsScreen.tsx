@@ -10,6 +10,8 @@ import { useRepositories } from '@/hooks/useRepositories';
 import { unitsText } from '@/i18n/units';
 import { Button, EmptyState, IconButton, Screen } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
+import { InvitationList } from '@/ui/sharing/InvitationList';
+import { SyncStatusChip } from '@/ui/sync/SyncStatusChip';
 
 import { RecentItems } from './RecentItems';
 import { UnitCard } from './UnitCard';
@@ -32,13 +34,17 @@ export function UnitsScreen(): ReactElement {
       header="tab"
       title={unitsText.title}
       actions={
-        <IconButton
-          icon={Settings}
-          label={unitsText.settings}
-          onPress={() => router.push(routes.settings())}
-        />
+        <>
+          <SyncStatusChip />
+          <IconButton
+            icon={Settings}
+            label={unitsText.settings}
+            onPress={() => router.push(routes.settings())}
+          />
+        </>
       }
     >
+      <InvitationList />
       {units.length === 0 ? (
         <EmptyState
           icon={Warehouse}

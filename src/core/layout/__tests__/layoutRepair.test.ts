@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { findLayoutProblems } from '@/core/layoutRules';
 
+import { placeAreas } from '../freeFloor';
 import { proposeLayoutRepair } from '../layoutRepair';
 import {
   buildAreaAt,
@@ -44,13 +45,14 @@ test('leaves an area in place when the floor is full', () => {
   expect(proposeLayoutRepair(floor, areas)).toEqual([]);
 });
 
-test('makes any merged layout valid while floor is left', () => {
-  const hasRoom = ({ floor: { widthFt, lengthFt } }) => Math.min(widthFt, lengthFt) >= 8;
+test('makes any merged layout valid unless no square foot of floor is left', () => {
   fc.assert(
-    fc.property(mergedLayoutArbitrary.filter(hasRoom), (layout) => {
+    fc.property(mergedLayoutArbitrary, (layout) => {
       const movedAreas = proposeLayoutRepair(layout.floor, layout.areas);
 
       const areas = layout.areas.map((area) => movedAreas.find(({ id }) => id === area.id) ?? area);
+      const occupied = areas.map(({ bounds }) => bounds);
+      fc.pre(placeAreas(layout.floor, occupied, 1).length > 0);
       expect(findLayoutProblems(layout.floor, areas)).toEqual([]);
     }),
     PROPERTY_OPTIONS,
