@@ -101,7 +101,7 @@ class ChangeMerger {
     const deletedTarget = isDelete ? undefined : this.findDeletedTarget(record);
     if (deletedTarget) return deletedTarget;
 
-    const ownerId = parent?.ownerId ?? this.userId;
+    const ownerId = (parent ?? previous)?.ownerId ?? this.userId;
     const row = { record, ownerId, writerVersions: { ...previous?.writerVersions } };
     if (!this.replaceWithinPlan(row, previous)) return { status: 'rejected', reason: 'plan_limit' };
     this.assignVersions(row, unitId);

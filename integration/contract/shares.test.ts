@@ -71,6 +71,15 @@ describeContract((createAccount) => {
     expect(results).toMatchObject([{ reason: 'forbidden' }, { status: 'applied' }]);
   });
 
+  test('a unit keeps its owner when an editor renames it', async () => {
+    const { user, client, unit, addMember } = await createAccount();
+    const { member } = await addMember('edit');
+
+    await member.sendChanges(buildEdit(unit, { name: 'Renamed' }));
+
+    expect((await client.pullChanges({})).unitVersions).toMatchObject([{ ownerId: user.id }]);
+  });
+
   test('an editor who is changed to a viewer cannot edit', async () => {
     const { client, unit, item, addMember } = await createAccount();
     const { member, share } = await addMember('edit');

@@ -14,7 +14,6 @@ import {
 } from '@/services/sync';
 import { DEFAULT_TRANSFER_LIMITS, type TransferLimits } from '@/services/sync/syncContext';
 
-import { seedStore } from './createTestRepositories';
 import {
   createMemoryFileStore,
   createMemoryImageCompressor,
@@ -22,6 +21,7 @@ import {
 } from './memoryFileStore';
 import { MemoryStorage } from './memoryStorage';
 import { testGenerators } from './recordBuilders';
+import { seedStore } from './seedStore';
 
 /** The fake server, or a connection to the Go server. */
 export interface TestBackend {
