@@ -73,7 +73,7 @@ export function createSyncServices(options: SyncServicesOptions): SyncServices {
       const stopPhotoQueue = photos.start();
       const stopScheduler = startSyncScheduler(engine, store, [
         ...options.triggers,
-        createLiveUpdateTrigger(api, updates.emit),
+        createLiveUpdateTrigger(api, options.triggers, updates.emit),
         api.subscribeToRevocations,
       ]);
       return () => {

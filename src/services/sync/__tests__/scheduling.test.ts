@@ -67,6 +67,15 @@ test('a closed WebSocket is opened again', async () => {
   expect(connectSpy).toHaveBeenCalledTimes(2);
 });
 
+test('a device event reopens the WebSocket without waiting for the backoff', async () => {
+  const { deviceEvents, connectSpy } = await startPhone();
+  connectSpy.mock.lastCall[0].onClose();
+
+  deviceEvents.emit();
+
+  expect(connectSpy).toHaveBeenCalledTimes(2);
+});
+
 test('a share_revoked response starts a sync that removes the unit', async () => {
   const { unit, addMember } = await createScenario();
   const { member, revokeShare } = await addMember('view');

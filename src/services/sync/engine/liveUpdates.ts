@@ -5,18 +5,22 @@ import type { Unsubscribe } from '@/services/device/deviceServices';
 import { getBackoffDelayMs } from '../backoff';
 import type { SyncTrigger } from './syncScheduler';
 
-/** Keeps a WebSocket open. Connecting also triggers a sync, since messages may have been missed. */
+/**
+ * Keeps a WebSocket open. Connecting also triggers a sync, since messages may have been missed.
+ * Each of `deviceTriggers` replaces the socket, which a suspension or a new network ends silently.
+ */
 export function createLiveUpdateTrigger(
   api: SyncApi,
+  deviceTriggers: readonly SyncTrigger[],
   onMessage: (message: UpdateMessage) => void,
 ): SyncTrigger {
   return (onTrigger) => {
     let failureCount = 0;
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
-    let disconnect: Unsubscribe;
+    let closeSocket: Unsubscribe;
 
     function connect(): void {
-      disconnect = api.connectToUpdates({
+      closeSocket = api.connectToUpdates({
         onOpen() {
           failureCount = 0;
           onTrigger();
@@ -32,9 +36,20 @@ export function createLiveUpdateTrigger(
       });
     }
 
-    connect();
-    return () => {
+    function disconnect(): void {
       clearTimeout(reconnectTimer);
+      closeSocket();
+    }
+
+    function reconnect(): void {
+      disconnect();
+      connect();
+    }
+
+    connect();
+    const subscriptions = deviceTriggers.map((subscribe) => subscribe(reconnect));
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       disconnect();
     };
   };
