@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import type { Inventory } from '@/core/inventory';
 
+import type { RecordEntry } from './recordEntry';
 import type { RecordStore } from './recordStore';
 
 const RETENTION_DAYS = 30;
@@ -17,14 +18,18 @@ function listSubtreeIds(inventory: Inventory, id: string): string[] {
   return [id, ...children.flatMap((child) => listSubtreeIds(inventory, child.id))];
 }
 
-export function listLocalTombstones(store: RecordStore): LocalTombstone[] {
+/** Returns the tombstones whose root is among `entries`. */
+export function listLocalTombstones(
+  store: RecordStore,
+  entries: readonly RecordEntry[] = store.listUnsyncedEntries(),
+): LocalTombstone[] {
   const isUnsent = (id: string): boolean => {
     const entry = store.getEntry(id);
     return !entry?.server && !entry?.inFlight;
   };
 
   const tombstones: LocalTombstone[] = [];
-  for (const { id, pendingDelete } of store.listUnsyncedEntries()) {
+  for (const { id, pendingDelete } of entries) {
     if (!pendingDelete || !isUnsent(id)) continue;
     const subtreeIds = listSubtreeIds(store.getInventory(), id);
     if (subtreeIds.every(isUnsent)) {

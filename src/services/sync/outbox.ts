@@ -5,10 +5,15 @@ import type { StoreReader } from '@/db/transaction';
 
 import { listServerPath } from './serverCopies';
 
-/** Returns the unsynced entries, without records that were deleted before they were ever sent. */
+/** Returns the ids of the records that a delete among `entries` removed before they were sent. */
+export function findCancelledIds(store: RecordStore, entries: readonly RecordEntry[]): Set<string> {
+  return new Set(listLocalTombstones(store, entries).flatMap(({ subtreeIds }) => subtreeIds));
+}
+
+/** Returns the unsynced entries that are not cancelled. */
 export function listOutboxEntries(store: RecordStore): RecordEntry[] {
   const entries = store.listUnsyncedEntries();
-  const cancelledIds = new Set(listLocalTombstones(store).flatMap(({ subtreeIds }) => subtreeIds));
+  const cancelledIds = findCancelledIds(store, entries);
   return cancelledIds.size === 0 ? entries : entries.filter(({ id }) => !cancelledIds.has(id));
 }
 

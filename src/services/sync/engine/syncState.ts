@@ -2,7 +2,7 @@ import { CodedError } from '@/core/errors';
 import { hasUnacknowledgedChange } from '@/db/recordEntry';
 import type { RecordStore } from '@/db/recordStore';
 
-import { listOutboxEntries } from '../outbox';
+import { findCancelledIds } from '../outbox';
 import { listConflictCards } from '../review/conflictCards';
 import { selectUnsyncedEntries } from '../review/unsyncedChanges';
 
@@ -31,11 +31,19 @@ export interface SyncState extends ChangeCounts {
 }
 
 export function countChanges(store: RecordStore): ChangeCounts {
-  const outboxEntries = listOutboxEntries(store);
+  const unsyncedEntries = store.listUnsyncedEntries();
+  // This runs after each save, so the plain creates of a large unsent import are visited only once.
+  const otherEntries = unsyncedEntries.filter(
+    (entry) =>
+      entry.server ?? entry.pendingDelete ?? entry.rejectionReason ?? entry.deletedRecordIds,
+  );
+  const cancelledIds = findCancelledIds(store, otherEntries);
+  const reviewableEntries = otherEntries.filter(({ id }) => !cancelledIds.has(id));
+  const acknowledgedEntries = reviewableEntries.filter((entry) => !hasUnacknowledgedChange(entry));
   return {
-    pendingCount: outboxEntries.filter(hasUnacknowledgedChange).length,
-    conflictCount: listConflictCards(store, outboxEntries).length,
-    unsyncedCount: selectUnsyncedEntries(store, outboxEntries).length,
+    pendingCount: unsyncedEntries.length - cancelledIds.size - acknowledgedEntries.length,
+    conflictCount: listConflictCards(store, reviewableEntries).length,
+    unsyncedCount: selectUnsyncedEntries(store, reviewableEntries).length,
   };
 }
 

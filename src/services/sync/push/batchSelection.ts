@@ -20,39 +20,65 @@ export interface BatchItem {
 }
 
 /** Returns the next batch: creates and edits, parents first, or deletes once none of those is left. */
-export function selectBatch(store: RecordStore, limits: TransferLimits): BatchItem[] {
-  const outboxEntries = listOutboxEntries(store);
-  const candidates = sortForSending(outboxEntries.filter((entry) => !isBlocked(entry)));
-  const edits = selectEdits(store, candidates, limits.maxBatchChangeCount);
-  if (edits.length > 0) return truncateToByteCount(edits, limits.maxBatchBytes);
+export type BatchSelector = () => BatchItem[];
 
-  const waitingIds = findWaitingDeleteIds(store, outboxEntries);
-  const deletes = candidates
-    .filter(({ id, pending, pendingDelete }) => pendingDelete && !pending && !waitingIds.has(id))
-    .slice(0, limits.maxBatchChangeCount)
-    .map(({ pendingDelete: deletion, ...entry }) =>
-      createItem(entry, { values: { deleted: true }, baseValues: { deleted: false }, deletion }),
-    );
-  return truncateToByteCount(deletes, limits.maxBatchBytes);
+/** The selector sorts the outbox once for all the batches of a large import. */
+export function createBatchSelector(store: RecordStore, limits: TransferLimits): BatchSelector {
+  let queue: RecordEntry[] = [];
+  return () => {
+    const queuedEdits = takeEdits(store, queue, limits);
+    if (queuedEdits.length > 0) return queuedEdits;
+
+    const outboxEntries = listOutboxEntries(store);
+    queue = sortForSending(outboxEntries.filter((entry) => entry.pending && !isBlocked(entry)));
+    const edits = takeEdits(store, queue, limits);
+    return edits.length > 0 ? edits : selectDeletes(store, outboxEntries, limits);
+  };
 }
 
-/** Skips a change whose parent is neither on the server nor earlier in the batch. */
-function selectEdits(
-  store: RecordStore,
-  candidates: readonly RecordEntry[],
-  maxChangeCount: number,
-): BatchItem[] {
+/**
+ * Removes one batch from the head of `queue`. It skips a change whose parent is neither on the
+ * server nor in the batch, and stops at an entry that was written since the queue was sorted.
+ */
+function takeEdits(store: RecordStore, queue: RecordEntry[], limits: TransferLimits): BatchItem[] {
   const itemsById = new Map<string, BatchItem>();
-  for (const entry of candidates) {
-    if (itemsById.size === maxChangeCount) break;
+  const encoder = new TextEncoder();
+  let byteCount = 0;
+  let takenCount = 0;
+
+  for (const entry of queue) {
+    if (itemsById.size === limits.maxBatchChangeCount || store.getEntry(entry.id) !== entry) break;
     const parentId = getPendingParentId(entry);
     const isParentMissing =
       parentId !== undefined && isLocalCreate(store.getEntry(parentId)) && !itemsById.has(parentId);
     if (entry.pending && !isParentMissing) {
-      itemsById.set(entry.id, createItem({ ...entry, pending: undefined }, entry.pending));
+      const item = createItem({ ...entry, pending: undefined }, entry.pending);
+      byteCount += encoder.encode(JSON.stringify(item.change)).length;
+      // The field limits keep a single change far below the server's 1 MB.
+      if (byteCount > limits.maxBatchBytes && itemsById.size > 0) break;
+      itemsById.set(entry.id, item);
     }
+    takenCount += 1;
   }
+  queue.splice(0, takenCount);
   return Array.from(itemsById.values());
+}
+
+function selectDeletes(
+  store: RecordStore,
+  outboxEntries: readonly RecordEntry[],
+  limits: TransferLimits,
+): BatchItem[] {
+  const waitingIds = findWaitingDeleteIds(store, outboxEntries);
+  const sendableEntries = outboxEntries.filter(
+    (entry) =>
+      entry.pendingDelete && !entry.pending && !isBlocked(entry) && !waitingIds.has(entry.id),
+  );
+  return sortForSending(sendableEntries)
+    .slice(0, limits.maxBatchChangeCount)
+    .map(({ pendingDelete: deletion, ...entry }) =>
+      createItem(entry, { values: { deleted: true }, baseValues: { deleted: false }, deletion }),
+    );
 }
 
 /**
@@ -66,16 +92,6 @@ function sortForSending(entries: readonly RecordEntry[]): RecordEntry[] {
     (groups[typeIndex * BUCKET_COUNT + getBucketIndex(entry.id)] ??= []).push(entry);
   }
   return groups.flat();
-}
-
-/** Always keeps the first item, which the field limits keep far below the server's 1 MB. */
-function truncateToByteCount(items: BatchItem[], maxByteCount: number): BatchItem[] {
-  const encoder = new TextEncoder();
-  let byteCount = 0;
-  return items.filter(({ change }, index) => {
-    byteCount += encoder.encode(JSON.stringify(change)).length;
-    return index === 0 || byteCount <= maxByteCount;
-  });
 }
 
 function getRecordType(entry: RecordEntry, change: InFlightChange | undefined): RecordType {

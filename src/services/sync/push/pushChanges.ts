@@ -5,7 +5,7 @@ import type { PushRequest, PushResponse } from '@/services/api/apiTypes';
 import { writeEntry } from '../serverCopies';
 import type { SyncContext } from '../syncContext';
 import { checkpointDocument, inFlightBatchDocument, updateCheckpoint } from '../syncDocuments';
-import { selectBatch } from './batchSelection';
+import { createBatchSelector, type BatchItem } from './batchSelection';
 import { applyChangeResult, requeueInFlightChange } from './changeResults';
 
 /**
@@ -13,11 +13,12 @@ import { applyChangeResult, requeueInFlightChange } from './changeResults';
  * which only a pull can resolve. When it resolves, no batch is unanswered.
  */
 export async function pushChanges(context: SyncContext): Promise<void> {
-  const { store, api } = context;
+  const { store, api, limits, createId } = context;
+  const selectBatch = createBatchSelector(store, limits);
   for (;;) {
     const batch =
       store.getDocument(inFlightBatchDocument) ??
-      (await store.commit((transaction) => beginBatch(transaction, context)));
+      (await store.commit((transaction) => beginBatch(transaction, selectBatch(), createId)));
     if (!batch) return;
 
     try {
@@ -34,15 +35,19 @@ export async function pushChanges(context: SyncContext): Promise<void> {
 }
 
 export function hasSendableChanges({ store, limits }: SyncContext): boolean {
-  return selectBatch(store, { ...limits, maxBatchChangeCount: 1 }).length > 0;
+  const selectBatch = createBatchSelector(store, { ...limits, maxBatchChangeCount: 1 });
+  return selectBatch().length > 0;
 }
 
-function beginBatch(transaction: Transaction, context: SyncContext): PushRequest | undefined {
-  const { store, limits, createId } = context;
-  const items = selectBatch(store, limits);
+function beginBatch(
+  transaction: Transaction,
+  items: readonly BatchItem[],
+  createId: () => string,
+): PushRequest | undefined {
   if (items.length === 0) return undefined;
 
-  const { deviceId = createId(), databaseEpoch = null } = store.getDocument(checkpointDocument);
+  const { deviceId = createId(), databaseEpoch = null } =
+    transaction.getDocument(checkpointDocument);
   const changes = items.map(({ change }) => change);
   const batch = { batchId: createId(), deviceId, databaseEpoch, changes };
   for (const { entry } of items) transaction.setEntry(entry);
