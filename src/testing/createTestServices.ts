@@ -1,7 +1,6 @@
 import { createEmitter } from '@/core/emitter';
 import type { ApiClient } from '@/services/api/apiClient';
 import type { IdentityProvider } from '@/services/api/apiTypes';
-import { createTokenStore } from '@/services/auth/createTokenStore';
 import { createServerBillingService } from '@/services/billing/serverBillingService';
 import type {
   ImagePickResult,
@@ -13,6 +12,7 @@ import type { Services } from '@/services/services';
 
 import { createMemoryFileStore, createMemoryImageCompressor } from './memoryFileStore';
 import { MemoryStorage } from './memoryStorage';
+import { createMemoryTokenStore } from './memoryTokenStore';
 import { createOfflineApi } from './offlineApi';
 import { testGenerators } from './recordBuilders';
 import { createTestDialogs } from './testDialogs';
@@ -33,17 +33,12 @@ function createTestDeviceEvents() {
 /** A device in memory. Services that open system UI are Jest mocks with a default result. */
 export function createTestServices(api: ApiClient = createOfflineApi()) {
   const storages: Record<string, MemoryStorage> = {};
-  const secrets = new Map<string, string>();
   const fileStore = createMemoryFileStore();
 
   return {
     openStorage: (name: string) => (storages[name] ??= new MemoryStorage()),
     api,
-    tokenStore: createTokenStore({
-      getItemAsync: async (key) => secrets.get(key) ?? null,
-      setItemAsync: async (key, value) => void secrets.set(key, value),
-      deleteItemAsync: async (key) => void secrets.delete(key),
-    }),
+    tokenStore: createMemoryTokenStore(),
     createBillingService: createServerBillingService as Services['createBillingService'],
     platformSignIn: {
       listProviders: jest.fn(async (): Promise<IdentityProvider[]> => []),

@@ -6,10 +6,10 @@ import { purgeLocalTombstones } from '@/db/localTombstones';
 import type { Session } from '@/services/api/apiTypes';
 import type { PersistedStore } from '@/services/device/persistedStore';
 import { TEMPORARY_DIRECTORY } from '@/services/files/fileStore';
-import { copyMissingPhotos } from '@/services/photos/photoStore';
 import type { Services } from '@/services/services';
 
 import { createAccountServices, type AccountServices } from './accountServices';
+import { runInventoryMove } from './inventoryMove';
 import {
   openDatabase,
   removeDatabase,
@@ -149,28 +149,13 @@ export class SessionManager {
 
   /** Ids and QR tokens are kept, so printed labels stay valid. */
   moveSignedOutInventory(): Promise<void> {
-    return this.runSerially(() => this.runMove());
-  }
-
-  /** Every step can be repeated, and the source is removed only when the account holds all of it. */
-  private async runMove(): Promise<void> {
-    const { account, database: destination } = this.state.getState();
-    if (!account) throw new Error('Moving the signed-out inventory requires a signed-in account');
-    const source = await openDatabase(this.services, SIGNED_OUT_DATABASE_ID);
-
-    // The photos precede the journal entry, so a disk without room for them leaves no move pending.
-    await copyMissingPhotos(source.photoStore, destination.photoStore);
-    await this.storedSession.saveState({ isMovePending: true });
-    await destination.store.commit((transaction) => {
-      for (const entry of source.store.listEntries()) {
-        // A repeated move must not overwrite edits that were made after the first attempt.
-        if (!transaction.getEntry(entry.id)) transaction.setEntry(entry);
+    return this.runSerially(async () => {
+      if (!this.state.getState().account) {
+        throw new Error('moveSignedOutInventory requires a signed-in account');
       }
+      await this.storedSession.saveState({ isMovePending: true });
+      await this.completePendingMove();
     });
-    // Until the commit, sync could delete a copy that an earlier attempt had left without a record.
-    await copyMissingPhotos(source.photoStore, destination.photoStore);
-    await removeDatabase(this.services, SIGNED_OUT_DATABASE_ID);
-    await this.storedSession.saveState({ isMovePending: false });
   }
 
   /** A phone that was restored from a backup has the account's data but not its tokens. */
@@ -180,7 +165,8 @@ export class SessionManager {
 
   /** Precedes every change of account, so that no two accounts receive the same records. */
   private async completePendingMove(): Promise<void> {
-    if (this.storedSession.getState().isMovePending) await this.runMove();
+    if (!this.storedSession.getState().isMovePending) return;
+    await runInventoryMove(this.services, this.storedSession, this.state.getState().database);
   }
 
   private async completePendingRemoval(): Promise<void> {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSerialQueue } from '@/core/serialQueue';
+import { StorageError } from '@/db/keyValueStorage';
 import type { Services } from '@/services/services';
 
 const DEVICE_STORAGE_NAME = 'device';
@@ -28,7 +29,11 @@ export async function openPersistedStore<State extends object>(
     saveState: (changes) =>
       runSerially(async () => {
         const nextSavedState = { ...savedState, ...changes };
-        await storage.setMany({ [key]: JSON.stringify(nextSavedState) });
+        await storage.setMany({ [key]: JSON.stringify(nextSavedState) }).catch((cause: unknown) => {
+          throw new StorageError('write_failed', `write device key ${key}: ${String(cause)}`, {
+            cause,
+          });
+        });
         savedState = nextSavedState;
         setState(changes);
       }),

@@ -1,5 +1,6 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import type * as GoogleSignIn from 'react-native-nitro-google-signin';
 
 import type { IdentityProvider } from '@/services/api/apiTypes';
 import type { PlatformSignIn } from '@/services/auth/platformSignIn';
@@ -25,7 +26,8 @@ async function requestGoogleIdToken(
   clientIds: GoogleClientIds,
 ): Promise<string | undefined> {
   // Importing the library creates its native object, which only a build with client ids links.
-  const { GoogleOneTapSignIn } = await import('react-native-nitro-google-signin');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { GoogleOneTapSignIn }: typeof GoogleSignIn = require('react-native-nitro-google-signin');
   GoogleOneTapSignIn.configure({ ...clientIds, nonce });
   await GoogleOneTapSignIn.checkPlayServices();
   // `signIn` could return a cached token, which carries an earlier nonce.

@@ -11,7 +11,9 @@ import { usePreferences } from '@/hooks/usePreferences';
 import { useSession } from '@/hooks/useSession';
 import { settingsText } from '@/i18n/settings';
 import { ListRow, RowGroup, Screen, SectionHeading, SegmentedControl } from '@/ui/components';
+import { DeviceBackupSection } from '@/ui/deviceBackups/DeviceBackupSection';
 import { showError } from '@/ui/feedback';
+import { HistorySection } from '@/ui/history/HistorySection';
 import { routes } from '@/ui/navigation/routes';
 
 import { AccountActions } from './AccountActions';
@@ -26,6 +28,8 @@ export function SettingsScreen(): ReactElement {
       <AccountSection />
       <MeasurementSection />
       <DataSection />
+      <HistorySection />
+      {account && <DeviceBackupSection />}
       <AboutSection />
       {account && <AccountActions email={account.email} />}
     </Screen>
