@@ -126,7 +126,6 @@ func assertOutcomes(t *testing.T, server *apptest.Server, name string, expected 
 	t.Helper()
 	for index, callerRole := range roles {
 		t.Run(name+" as "+string(callerRole), func(t *testing.T) {
-			t.Parallel()
 			scenario := newAccessScenario(t, server, callerRole)
 			stateBefore := scenario.readOwnerState(t)
 

@@ -16,6 +16,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"stowmap/server/internal/database"
@@ -25,9 +26,14 @@ const (
 	defaultServerURL       = "postgres://localhost:5432/postgres"
 	duplicateDatabaseState = "42P04"
 
-	// MaxConnections keeps parallel tests within PostgreSQL's default limit of 100 connections.
+	// MaxConnections is the pool size of a test database.
 	MaxConnections = 5
+	// maxDatabasesPerPackage keeps `go test ./...` within PostgreSQL's default limit of 100
+	// connections on a machine with many cores.
+	maxDatabasesPerPackage = 2
 )
+
+var databaseSlots = semaphore.NewWeighted(maxDatabasesPerPackage)
 
 // Open returns a migrated database that is dropped when the test ends.
 func Open(tb testing.TB) *gorm.DB {
@@ -39,9 +45,13 @@ func Open(tb testing.TB) *gorm.DB {
 	return db
 }
 
-// CreateTemporary returns the URL of an empty database that is dropped when the test ends.
+// CreateTemporary returns the URL of an empty database that is dropped when the test ends. It can
+// wait for another test to end, so a test that has a database must not start parallel subtests.
 func CreateTemporary(tb testing.TB) string {
 	tb.Helper()
+	require.NoError(tb, databaseSlots.Acquire(tb.Context(), 1))
+	tb.Cleanup(func() { databaseSlots.Release(1) })
+
 	name := GenerateName()
 	databaseURL, err := Create(tb.Context(), name)
 	require.NoError(tb, err)
@@ -62,7 +72,10 @@ func Create(ctx context.Context, name string) (string, error) {
 	}
 	databaseURL.Path = "/" + name
 
-	err = executeStatement(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()+" TEMPLATE template0 ENCODING 'UTF8'")
+	err = runWithConnection(ctx, func(conn *pgx.Conn) error {
+		_, err := conn.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()+" TEMPLATE template0 ENCODING 'UTF8'")
+		return err
+	})
 	if err != nil && !isDuplicateDatabase(err) {
 		return "", fmt.Errorf("create database %s: %w", name, err)
 	}
@@ -71,7 +84,16 @@ func Create(ctx context.Context, name string) (string, error) {
 
 // Drop drops the named database if it exists, ending its connections.
 func Drop(ctx context.Context, name string) error {
-	if err := executeStatement(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)"); err != nil {
+	// WITH (FORCE) fails for a role that is no superuser while an autovacuum worker is connected.
+	const terminateSQL = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user"
+	err := runWithConnection(ctx, func(conn *pgx.Conn) error {
+		if _, err := conn.Exec(ctx, terminateSQL, name); err != nil {
+			return err
+		}
+		_, err := conn.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize())
+		return err
+	})
+	if err != nil {
 		return fmt.Errorf("drop database %s: %w", name, err)
 	}
 	return nil
@@ -81,13 +103,12 @@ func serverURL() string {
 	return cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL)
 }
 
-func executeStatement(ctx context.Context, statement string) error {
+func runWithConnection(ctx context.Context, run func(*pgx.Conn) error) error {
 	conn, err := pgx.Connect(ctx, serverURL())
 	if err != nil {
 		return fmt.Errorf("connect to PostgreSQL (start it, or set DATABASE_URL; the default is %s): %w", defaultServerURL, err)
 	}
-	_, err = conn.Exec(ctx, statement)
-	return errors.Join(err, conn.Close(ctx))
+	return errors.Join(run(conn), conn.Close(ctx))
 }
 
 func isDuplicateDatabase(err error) bool {
