@@ -1,0 +1,175 @@
+import type { Page } from '@playwright/test';
+
+import { buildItem, buildUnit } from '@/testing/recordBuilders';
+
+import {
+  createSidewaysPhoto,
+  createTestEmail,
+  editItemField,
+  expect,
+  expectNoSeriousViolations,
+  getSyncChip,
+  getVisibleText,
+  openRecentItem,
+  openSignedInApp,
+  pickFiles,
+  pressButton,
+  pressDialogButton,
+  signIn,
+  test as base,
+  waitUntilSynced,
+} from '../support';
+
+/** `page` and `otherPage` are on the Units screen of one account, which has one item. */
+const test = base.extend<{ otherPage: Page }>({
+  otherPage: async ({ page, server, createDevice }, provide) => {
+    const email = createTestEmail();
+    const unit = buildUnit();
+    const item = buildItem(unit.id, {
+      name: 'Lantern',
+      quantity: 2,
+      notes: 'Batteries are inside.',
+    });
+    await openSignedInApp(page, server, { email, plan: 'plus', records: [unit, item] });
+    await waitUntilSynced(page);
+
+    const otherPage = await createDevice();
+    await signIn(otherPage, server, email);
+    await expect(getItemRow(otherPage)).toBeVisible();
+    await waitUntilSynced(otherPage);
+    await provide(otherPage);
+  },
+});
+
+function getItemRow(page: Page) {
+  return page.getByRole('button', { name: 'Lantern' });
+}
+
+async function editNotesOffline(page: Page, notes: string) {
+  await page.context().setOffline(true);
+  await openRecentItem(page, 'Lantern');
+  await editItemField(page, 'Notes', notes);
+  await pressButton(page, 'Back');
+}
+
+async function deleteItemOffline(page: Page) {
+  await page.context().setOffline(true);
+  await openRecentItem(page, 'Lantern');
+  await pressButton(page, 'Delete item');
+  await expect(getSyncChip(page)).toContainText('1 waiting');
+}
+
+/** Ends on the conflict review of `secondPage`. */
+async function reconnectInOrder(firstPage: Page, secondPage: Page) {
+  await firstPage.context().setOffline(false);
+  await waitUntilSynced(firstPage);
+  await secondPage.context().setOffline(false);
+  await expect(getSyncChip(secondPage)).toHaveText('Review · 1');
+  await getSyncChip(secondPage).click();
+  await pressButton(secondPage, 'Review conflicts');
+}
+
+/** Ends on the Units screen. */
+async function applyChoice(page: Page, choiceText: string) {
+  await page.getByRole('radio', { name: choiceText }).click();
+  await pressButton(page, 'Apply');
+  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+  await pressButton(page, 'Back');
+}
+
+async function createNotesConflict(page: Page, otherPage: Page) {
+  await editNotesOffline(page, 'Batteries are in the red tin.');
+  await editNotesOffline(otherPage, 'Batteries are in the side pocket.');
+  await reconnectInOrder(page, otherPage);
+}
+
+async function openDeviceBackup(page: Page) {
+  await pressButton(page, 'Settings');
+  await pressButton(page, /Before a conflict review/);
+}
+
+test('an offline edit reaches the other device after reconnecting', async ({ page, otherPage }) => {
+  await page.context().setOffline(true);
+  await openRecentItem(page, 'Lantern');
+  await pressButton(page, 'Increase quantity');
+  await pressButton(page, 'Back');
+  await expect(getSyncChip(page)).toHaveText('Offline · 1 waiting');
+
+  await page.context().setOffline(false);
+
+  await waitUntilSynced(page);
+  await expect(getItemRow(otherPage)).toContainText('×3');
+});
+
+test('the value chosen in conflict review wins on both devices', async ({ page, otherPage }) => {
+  await createNotesConflict(page, otherPage);
+  await expect(otherPage.getByRole('radio')).toHaveText([/side pocket/, /red tin/]);
+  await expectNoSeriousViolations(otherPage);
+
+  await applyChoice(otherPage, 'side pocket');
+
+  for (const devicePage of [page, otherPage]) {
+    await openRecentItem(devicePage, 'Lantern');
+    await expect(getVisibleText(devicePage, 'Batteries are in the side pocket.')).toBeVisible();
+  }
+});
+
+test('the device backup in Settings restores the value that lost', async ({ page, otherPage }) => {
+  await createNotesConflict(page, otherPage);
+  await applyChoice(otherPage, 'red tin');
+
+  await openDeviceBackup(otherPage);
+  await pressButton(otherPage, 'Restore copy');
+
+  await expect(otherPage).toHaveURL(/\/item\//);
+  await expect(getVisibleText(otherPage, 'Batteries are in the side pocket.')).toBeVisible();
+  await expect(getItemRow(page)).toHaveCount(2);
+});
+
+test('a device backup can be deleted', async ({ page, otherPage }) => {
+  await createNotesConflict(page, otherPage);
+  await applyChoice(otherPage, 'red tin');
+  await openDeviceBackup(otherPage);
+  await expectNoSeriousViolations(otherPage);
+
+  await pressButton(otherPage, 'Delete backup');
+  await pressDialogButton(otherPage, 'Delete backup');
+
+  await expect(getVisibleText(otherPage, /None so far/)).toBeVisible();
+});
+
+test('an edit that syncs after a delete can bring the item back', async ({ page, otherPage }) => {
+  await deleteItemOffline(page);
+  await editNotesOffline(otherPage, 'Needs a new wick.');
+  await reconnectInOrder(page, otherPage);
+
+  await applyChoice(otherPage, 'Keep it, with your change');
+
+  await openRecentItem(page, 'Lantern');
+  await expect(getVisibleText(page, 'Needs a new wick.')).toBeVisible();
+});
+
+test('a delete that syncs after an edit applies once confirmed', async ({ page, otherPage }) => {
+  await deleteItemOffline(page);
+  await editNotesOffline(otherPage, 'Needs a new wick.');
+  await reconnectInOrder(otherPage, page);
+  await expect(getItemRow(otherPage)).toBeVisible();
+
+  await applyChoice(page, 'Delete it');
+
+  await expect(getItemRow(otherPage)).toBeHidden();
+});
+
+test('the other device shows a thumbnail without a connection', async ({ page, otherPage }) => {
+  await page.getByRole('tab', { name: 'Add' }).click();
+  await pickFiles(page.getByRole('button', { name: 'Gallery' }), [await createSidewaysPhoto()]);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Camp stove');
+  await pressButton(page, 'Save');
+  const itemRow = otherPage.getByRole('button', { name: 'Camp stove' });
+  await expect(itemRow.locator('img')).toBeVisible();
+
+  await otherPage.context().setOffline(true);
+  await otherPage.getByRole('tab', { name: 'Unsorted' }).click();
+
+  await expect(itemRow.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+});
