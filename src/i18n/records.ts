@@ -5,6 +5,8 @@ import { countRecords } from '@/core/totals';
 
 import { formatCount, formatNumber } from './counts';
 
+export const LOCATION_SEPARATOR = ' › ';
+
 export const recordText = {
   unnamedItem: 'Unnamed item',
   photo: 'photo',
@@ -99,7 +101,7 @@ export function getLocationName(
   { includesUnit = false } = {},
 ): string {
   const areaName = area?.name ?? recordText.unsorted;
-  return includesUnit ? `${unit.name} › ${areaName}` : areaName;
+  return includesUnit ? `${unit.name}${LOCATION_SEPARATOR}${areaName}` : areaName;
 }
 
 /** Returns the innermost part of `location`: "B-14", "Camping" or "Unsorted". */

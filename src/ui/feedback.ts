@@ -10,7 +10,10 @@ import { routes } from '@/ui/navigation/routes';
 /** Returns a link to Plans if a larger plan of this account would resolve `problem`. */
 export function findPlansAction(problem: InventoryProblem): Action | undefined {
   if (problem.code !== 'plan_limit' || !problem.isOwnPlan) return undefined;
-  return { label: commonText.seePlans, onPress: () => router.push(routes.plans(problem.limit)) };
+  return {
+    label: commonText.seePlans,
+    onPress: () => router.navigate(routes.plans(problem.limit)),
+  };
 }
 
 export function showError(error: unknown, message: string = describeError(error)): void {

@@ -4,16 +4,18 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Toast } from './Toast';
 
 /** Registers an open sheet and returns the function that unregisters it. */
 const RegisterSheetContext = createContext<(() => () => void) | undefined>(undefined);
+const IsFocusedContext = createContext(true);
 
 interface OverlayProviderProps {
   /** Only the focused screen shows the toast. */
@@ -38,15 +40,17 @@ export function OverlayProvider({
 
   return (
     <RegisterSheetContext value={registerSheet}>
-      <PortalProvider shouldAddRootHost={false}>
-        <View style={styles.fill}>
-          <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.fill}>
-            {children}
+      <IsFocusedContext value={isFocused}>
+        <PortalProvider shouldAddRootHost={false}>
+          <View style={styles.fill}>
+            <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.fill}>
+              {children}
+            </View>
+            <PortalHost name="root" />
+            {isFocused && <Toast edge={hasOpenSheet ? 'top' : 'bottom'} />}
           </View>
-          <PortalHost name="root" />
-          {isFocused && <Toast edge={hasOpenSheet ? 'top' : 'bottom'} />}
-        </View>
-      </PortalProvider>
+        </PortalProvider>
+      </IsFocusedContext>
     </RegisterSheetContext>
   );
 }
@@ -55,6 +59,22 @@ export function OverlayProvider({
 export function useSheetRegistration(): void {
   const registerSheet = useContext(RegisterSheetContext);
   useEffect(() => registerSheet?.(), [registerSheet]);
+}
+
+/** While the screen is focused, Android's Back calls `onBack`, if given, instead of navigating. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const isEnabled = useContext(IsFocusedContext) && onBack !== undefined;
+  // The newest subscription handles the press, so a new `onBack` must not subscribe again.
+  const handleBack = useEffectEvent(() => onBack?.());
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { centeredColumnStyle, createThemedStyles, radii, spacing } from '@/ui/th
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useSheetRegistration } from './OverlayProvider';
+import { useHardwareBack, useSheetRegistration } from './OverlayProvider';
 
 const ANIMATION_DURATION_MS = 200;
 
@@ -57,14 +57,7 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useSheetRegistration();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <View

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,8 +20,6 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { dismissToast, runToastAction, useToastStore } from './toastStore';
 
-const SHORT_DURATION_MS = 4000;
-const LONG_DURATION_MS = 12_000;
 /** Clears the tab bar and a bottom bar at the default text size. */
 const BOTTOM_OFFSET = 84;
 
@@ -30,13 +28,6 @@ export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const toast = useToastStore((state) => state.toast);
-
-  useEffect(() => {
-    if (!toast) return;
-    const needsAttention = toast.action !== undefined || toast.tone === 'danger';
-    const timer = setTimeout(dismissToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   if (!toast) return null;
 

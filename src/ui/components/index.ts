@@ -13,7 +13,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './Input';
 export * from './ListRow';
-export { OverlayProvider } from './OverlayProvider';
+export { OverlayProvider, useHardwareBack } from './OverlayProvider';
 export * from './ProgressBar';
 export * from './Screen';
 export * from './ScreenHeader';

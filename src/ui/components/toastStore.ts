@@ -3,6 +3,9 @@ import { create } from 'zustand';
 
 import type { Action } from './types';
 
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 15_000;
+
 export interface ToastContent {
   message: string;
   tone?: 'neutral' | 'danger';
@@ -11,13 +14,19 @@ export interface ToastContent {
 
 export const useToastStore = create<{ toast?: ToastContent }>(() => ({}));
 
+let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
 /** Shows `toast` on the focused screen, in place of the current toast. */
 export function showToast(toast: ToastContent): void {
+  const needsAttention = toast.action !== undefined || toast.tone === 'danger';
+  clearTimeout(dismissTimer);
+  dismissTimer = setTimeout(dismissToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
   useToastStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
 export function dismissToast(): void {
+  clearTimeout(dismissTimer);
   useToastStore.setState({ toast: undefined });
 }
 

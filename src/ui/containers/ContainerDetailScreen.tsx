@@ -70,8 +70,8 @@ function ContainerDetail({ container, location }: ContainerDetailProps): ReactEl
   const hasPhotos = inventory.listChildren(container.id, 'photo').length > 0;
   const photoSection = <PhotoSection recordId={container.id} unitId={location.unit.id} />;
   const menuActions = [
-    ...listBulkEntryActions(container.id, router.push),
-    createBulkContainersAction(container.parentId, router.push),
+    ...listBulkEntryActions(container.id, router.navigate),
+    createBulkContainersAction(container.parentId, router.navigate),
   ];
 
   return (
@@ -151,7 +151,7 @@ function ContainerActions({ container }: { container: Container }): ReactElement
         <Button
           icon={Plus}
           label={itemText.addItem}
-          onPress={() => router.push(routes.newItem(container.id))}
+          onPress={() => router.navigate(routes.newItem(container.id))}
         />
       </BottomBar>
       <MovePicker isVisible={isMoving} records={[container]} onClose={() => setIsMoving(false)} />

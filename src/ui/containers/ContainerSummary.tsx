@@ -38,7 +38,7 @@ export function ContainerSummary({ container, location }: ContainerSummaryProps)
             variant="outlined"
             icon={MapIcon}
             label={locationText.showOnMap}
-            onPress={() => router.push(routes.unit(location.unit.id, container.id))}
+            onPress={() => router.navigate(routes.unit(location.unit.id, container.id))}
           />
         )}
       </View>

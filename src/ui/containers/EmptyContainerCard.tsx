@@ -21,7 +21,7 @@ export function EmptyContainerCard({
         subtitle={canEdit ? containerText.emptyMessage : containerText.emptyViewOnlyMessage}
       />
       {canEdit &&
-        listBulkEntryActions(containerId, router.push).map((action) => (
+        listBulkEntryActions(containerId, router.navigate).map((action) => (
           <ActionRow key={action.label} {...action} hasChevron />
         ))}
     </RowGroup>

@@ -83,7 +83,7 @@ function ItemHeading({ item }: { item: Item }): ReactElement {
         <Pressable
           role="button"
           aria-label={photoText.photoOf(name)}
-          onPress={() => router.push(routes.photo(photo.id))}
+          onPress={() => router.navigate(routes.photo(photo.id))}
           style={({ pressed }) => pressed && styles.pressed}
         >
           {thumbnail}

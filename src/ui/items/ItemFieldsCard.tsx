@@ -20,8 +20,8 @@ interface ItemFieldsCardProps {
 }
 
 export function ItemFieldsCard({ item, canEdit }: ItemFieldsCardProps): ReactElement {
-  const { quantity, valueCents, notes, tags } = item;
-  const hasDetails = valueCents !== null || notes !== '' || tags.length > 0;
+  const { quantity, valueCents, notes } = item;
+  const hasDetails = valueCents !== null || notes !== '';
   return (
     <RowGroup>
       <QuantityRow item={item} canEdit={canEdit} />
@@ -33,7 +33,7 @@ export function ItemFieldsCard({ item, canEdit }: ItemFieldsCardProps): ReactEle
         <ListRow
           title={<AppText color="textSecondary">{itemText.addDetails}</AppText>}
           hasChevron
-          onPress={() => router.push(routes.editItem(item.id))}
+          onPress={() => router.navigate(routes.editItem(item.id))}
         />
       )}
     </RowGroup>

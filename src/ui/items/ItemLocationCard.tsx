@@ -43,7 +43,7 @@ export function ItemLocationCard({ item, location, canEdit }: ItemLocationCardPr
             <Button
               variant="secondary"
               label={locationText.showOnMap}
-              onPress={() => router.push(routes.unit(unit.id, item.id))}
+              onPress={() => router.navigate(routes.unit(unit.id, item.id))}
             />
           )}
           {canEdit && (
@@ -65,7 +65,7 @@ function ContainerLink({ container }: { container: Container }): ReactElement {
     <Pressable
       role="button"
       aria-label={locationText.openContainer(container.labelId)}
-      onPress={() => router.push(routes.container(container.id))}
+      onPress={() => router.navigate(routes.container(container.id))}
       style={({ pressed }) => [styles.containerLink, pressed && styles.pressed]}
     >
       <LabelId text={container.labelId} size="medium" style={styles.labelId} />

@@ -51,7 +51,7 @@ interface QuickAddFormProps {
 
 function QuickAddForm({ choice, destination }: QuickAddFormProps): ReactElement {
   const repositories = useRepositories();
-  const { control, formState, handleSubmit, reset, setValue, clearErrors } =
+  const { control, formState, handleSubmit, reset, setValue, setFocus, clearErrors } =
     useForm<QuickAddValues>({ defaultValues: { name: '', photos: [] } });
   const { closeWithoutAsking } = useDiscardGuard(formState.isDirty);
   const [photo] = useWatch({ control, name: 'photos' });
@@ -59,6 +59,7 @@ function QuickAddForm({ choice, destination }: QuickAddFormProps): ReactElement 
   function setPhotos(photos: ImportedPhoto[]): void {
     setValue('photos', photos, { shouldDirty: true });
     clearErrors('name');
+    if (photos.length > 0) setFocus('name');
   }
 
   const picker = usePhotoPicker({

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CaptureMonitor } from '@/ui/capture/CaptureMonitor';
@@ -22,23 +23,15 @@ export function RootNavigator(): ReactElement {
       <CaptureMonitor />
       <Stack
         screenOptions={({ route }) => getScreenOptions(route.name)}
-        screenLayout={({ route, children }) => (
-          <StackScreenLayout routeName={route.name}>{children}</StackScreenLayout>
-        )}
+        screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
       />
     </ThemeProvider>
   );
 }
 
-interface StackScreenLayoutProps {
-  routeName: string;
-  children: ReactNode;
-}
-
-/** A native modal covers the root view and has its own safe area, so both are per screen. */
-function StackScreenLayout({ routeName, children }: StackScreenLayoutProps): ReactElement {
+/** An iOS modal covers the root view and has its own safe area, so both are provided per screen. */
+function StackScreenLayout({ children }: PropsWithChildren): ReactElement {
   const isFocused = useIsFocused();
-  const isModal = getScreenOptions(routeName).presentation === 'modal';
   const content = <OverlayProvider isFocused={isFocused}>{children}</OverlayProvider>;
-  return isModal ? <SafeAreaProvider>{content}</SafeAreaProvider> : content;
+  return Platform.OS === 'ios' ? <SafeAreaProvider>{content}</SafeAreaProvider> : content;
 }

@@ -7,7 +7,7 @@ function buildHref(pathname: string, params: Record<string, string | undefined> 
   return { pathname, params: Object.fromEntries(definedEntries) };
 }
 
-/** One builder per route: `router.push(routes.item(item.id))`. */
+/** One builder per route: `router.navigate(routes.item(item.id))`. */
 export const routes = {
   units: () => buildHref('/'),
   search: () => buildHref('/search'),

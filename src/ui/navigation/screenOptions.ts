@@ -3,7 +3,7 @@ import type { NativeStackNavigationOptions } from 'expo-router';
 const FORM: NativeStackNavigationOptions = { presentation: 'modal' };
 const FULL_SCREEN: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
 
-const OPTIONS_BY_ROUTE_NAME: Record<string, NativeStackNavigationOptions> = {
+export const OPTIONS_BY_ROUTE_NAME: Record<string, NativeStackNavigationOptions> = {
   'container/[id]/edit': FORM,
   'container/bulk': FORM,
   'container/new': FORM,

@@ -51,7 +51,7 @@ export function PhotoSection({ recordId, unitId }: PhotoSectionProps): ReactElem
             key={id}
             role="button"
             aria-label={photoText.position(index, photos.length)}
-            onPress={() => router.push(routes.photo(id))}
+            onPress={() => router.navigate(routes.photo(id))}
             style={({ pressed }) => pressed && styles.pressed}
           >
             <PhotoThumbnail photoId={id} size={TILE_SIZE} />

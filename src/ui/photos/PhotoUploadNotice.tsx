@@ -19,7 +19,7 @@ interface PhotoUploadNoticeProps {
   isOwner: boolean;
 }
 
-const PLANS_ACTION = { label: commonText.seePlans, onPress: () => router.push(routes.plans()) };
+const PLANS_ACTION = { label: commonText.seePlans, onPress: () => router.navigate(routes.plans()) };
 
 /** Says which of `photos` the server does not have. Renders nothing once it has them all. */
 export function PhotoUploadNotice({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Destination } from '@/core/destinations';
-import { RadioRow } from '@/ui/components';
+import { AppText, RadioRow } from '@/ui/components';
 
 import { LocationLine } from './LocationLine';
 
@@ -19,11 +19,19 @@ export function DestinationRow({
   isSelected,
   onSelect,
 }: DestinationRowProps): ReactElement {
-  const details = [location.container?.name, unitDisplay === 'subtitle' && location.unit.name];
+  const details = [location.container?.name, unitDisplay === 'subtitle' && location.unit.name]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <RadioRow
       title={unitDisplay === 'name' ? location.unit.name : <LocationLine location={location} />}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={
+        details !== '' && (
+          <AppText variant="secondary" numberOfLines={2}>
+            {details}
+          </AppText>
+        )
+      }
       isSelected={isSelected}
       onPress={() => onSelect(id)}
     />

@@ -20,6 +20,7 @@ export function LabelId({ text, size = 'small', style }: LabelIdProps): ReactEle
       <AppText
         variant={TEXT_VARIANTS[size]}
         color="labelText"
+        ellipsizeMode="middle"
         numberOfLines={size === 'large' ? undefined : 1}
         style={styles.text}
       >

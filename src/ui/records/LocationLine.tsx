@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { getLocationName, type LocationNames } from '@/i18n/records';
-import { HighlightedText, type TextRange } from '@/ui/components';
-import { createThemedStyles, radii, spacing } from '@/ui/theme';
+import { getLocationName, LOCATION_SEPARATOR, type LocationNames } from '@/i18n/records';
+import { AppText, HighlightedText, type TextRange } from '@/ui/components';
+import { createThemedStyles, radii, spacing, typography } from '@/ui/theme';
 
 import { LabelId } from './LabelId';
 
@@ -13,7 +13,7 @@ export type MatchFinder = (text: string) => readonly TextRange[];
 interface LocationLineProps {
   location: LocationNames;
   size?: 'regular' | 'large';
-  /** Puts the unit's name before the area's. */
+  /** Puts the unit's name before the area's. A long unit name is truncated, not the area's. */
   showsUnit?: boolean;
   findMatches?: MatchFinder;
 }
@@ -26,18 +26,30 @@ export function LocationLine({
   findMatches,
 }: LocationLineProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isLarge = size === 'large';
-  const name = getLocationName(location, { includesUnit: showsUnit });
+  const variant = isLarge ? 'location' : 'bodyMedium';
+  const name = getLocationName(location);
   return (
     <View style={styles.line}>
-      <View style={styles.area}>
-        <AreaDot color={location.area?.color} />
+      <View style={[styles.area, showsUnit && styles.wrapping]}>
+        <View style={[styles.dotFrame, { height: typography[variant].lineHeight * fontScale }]}>
+          <AreaDot color={location.area?.color} />
+        </View>
+        {showsUnit && (
+          <>
+            <AppText variant={variant} numberOfLines={1} style={styles.unitName}>
+              {location.unit.name}
+            </AppText>
+            <AppText variant={variant}>{LOCATION_SEPARATOR}</AppText>
+          </>
+        )}
         <HighlightedText
           text={name}
           ranges={findMatches?.(name)}
-          variant={isLarge ? 'location' : 'bodyMedium'}
+          variant={variant}
           numberOfLines={isLarge ? 4 : 2}
-          style={styles.name}
+          style={styles.areaName}
         />
       </View>
       {location.container && (
@@ -50,11 +62,7 @@ export function LocationLine({
 /** Without a `color`, draws the gray dot that stands for Unsorted. */
 export function AreaDot({ color }: { color: string | undefined }): ReactElement {
   const styles = useStyles();
-  return (
-    <View
-      style={[styles.dot, color === undefined ? styles.unsorted : { backgroundColor: color }]}
-    />
-  );
+  return <View style={[styles.dot, color !== undefined && { backgroundColor: color }]} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -65,8 +73,10 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  area: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
-  dot: { width: 12, height: 12, borderRadius: radii.label },
-  unsorted: { backgroundColor: colors.controlBorder },
+  area: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-start' },
+  wrapping: { flexWrap: 'wrap' },
+  unitName: { maxWidth: 160 },
+  areaName: { flexShrink: 1 },
+  dotFrame: { justifyContent: 'center', marginRight: spacing.sm },
+  dot: { width: 12, height: 12, borderRadius: radii.label, backgroundColor: colors.controlBorder },
 }));

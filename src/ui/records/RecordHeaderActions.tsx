@@ -37,11 +37,15 @@ export function RecordHeaderActions({
   const historyAction = {
     label: recordText.history,
     icon: RotateCcwClock,
-    onPress: () => router.push(routes.history(record.id)),
+    onPress: () => router.navigate(routes.history(record.id)),
   };
   return (
     <>
-      <IconButton icon={Pencil} label={commonText.edit} onPress={() => router.push(editorHref)} />
+      <IconButton
+        icon={Pencil}
+        label={commonText.edit}
+        onPress={() => router.navigate(editorHref)}
+      />
       <ActionMenu
         title={getDisplayName(record)}
         actions={[...menuActions, isOwner && historyAction]}

@@ -38,7 +38,7 @@ export function RecordRow({
   findMatches,
   selection,
   isHighlighted = false,
-  onPress = () => router.push(routes[record.type](record.id)),
+  onPress = () => router.navigate(routes[record.type](record.id)),
   style,
 }: RecordRowProps): ReactElement {
   const { canEdit } = useUnitAccess(record.id);

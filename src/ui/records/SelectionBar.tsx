@@ -73,7 +73,7 @@ export function SelectionBar({ selection, listSelectableIds }: SelectionBarProps
             <SelectionAction
               icon={Printer}
               label={selectionText.printLabels}
-              onPress={() => router.push(routes.labels(containers.map(({ id }) => id)))}
+              onPress={() => router.navigate(routes.labels(containers.map(({ id }) => id)))}
             />
           )}
           <SelectionAction

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useMemo, useState } from 'react';
+
+import { useHardwareBack } from '@/ui/components';
 
 export interface Selection {
   isActive: boolean;
@@ -17,16 +17,7 @@ export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const isActive = selectedIds !== undefined;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  useHardwareBack(isActive ? () => setSelectedIds(undefined) : undefined);
 
   return useMemo(
     () => ({

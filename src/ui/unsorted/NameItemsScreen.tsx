@@ -103,7 +103,7 @@ function NameItemForm({ item, progress, onSkip }: NameItemFormProps): ReactEleme
         photoId={photo?.id}
         placeholderIcon={ImageOff}
         label={photoText.photoOf(getDisplayName(item))}
-        onPress={() => router.push(photo ? routes.photo(photo.id) : routes.item(item.id))}
+        onPress={() => router.navigate(photo ? routes.photo(photo.id) : routes.item(item.id))}
       />
       {location && <LocationLine location={location} showsUnit />}
       <TextField

@@ -145,7 +145,7 @@ function UnnamedItemsSection({ items }: { items: readonly Item[] }): ReactElemen
           title={unsortedText.unnamedCount(items.length)}
           subtitle={unsortedText.toNameDescription}
           hasChevron
-          onPress={() => router.push(routes.unnamedItems())}
+          onPress={() => router.navigate(routes.unnamedItems())}
         />
       </RowGroup>
     </View>
@@ -163,7 +163,7 @@ function EmptyUnsortedScreen(): ReactElement {
           label: itemText.addItem,
           icon: Plus,
           variant: 'secondary',
-          onPress: () => router.push(routes.newItem()),
+          onPress: () => router.navigate(routes.newItem()),
         }}
       />
     </Screen>
