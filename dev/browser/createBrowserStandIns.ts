@@ -1,6 +1,7 @@
 import { prepareZXingModule } from 'barcode-detector/polyfill';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
+import { AccessibilityInfo } from 'react-native';
 
 import type { FileUploader } from '@/services/api/fileUploader';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
@@ -63,9 +64,17 @@ function configureQrDecoder(): void {
   prepareZXingModule({ overrides: { locateFile: () => decoderUri } });
 }
 
+/** react-native-web lacks these two functions. */
+function polyfillAccessibilityInfo(): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
+  AccessibilityInfo.sendAccessibilityEvent = (element) => element.focus();
+}
+
 /** Replaces the services whose libraries do not work in a browser. */
 export async function createBrowserStandIns(apiUrl: string): Promise<Partial<Services>> {
   configureQrDecoder();
+  polyfillAccessibilityInfo();
   const fileStore = await openBrowserFileStore();
   const fileUploader = createFileUploader(fileStore);
 
