@@ -30,7 +30,7 @@ export const labelsText = {
   nextPage: 'Next page',
   sheetFormat: 'Label sheet',
   skippedCount: 'Used labels',
-  skippedCountHint: 'Or tap the first free one above',
+  skippedCountHint: 'Or tap where to start',
   printerOffset: 'Printer offset',
   describeOffset,
   offsetHint:
@@ -40,13 +40,14 @@ export const labelsText = {
   printHint: 'In the print dialog, choose single-sided and 100% scale.',
   withoutQrCode: (count: number) =>
     `${formatCount(count, 'label prints', 'labels print')} without a code, because QR label is off for ${count === 1 ? 'its container' : 'their containers'}.`,
+  tooLarge: 'That is too many labels for one PDF. Print them one area or selection at a time.',
   emptyTitle: 'No containers to label',
   emptyMessage: 'Add your boxes first. Each one gets its own QR label.',
 };
 
 export const qrCardText = {
   title: 'QR label',
-  offHint: 'Scan the box to see what’s inside',
+  hint: 'Scan the box to see what’s inside',
   image: (labelId: string) => `QR code for ${labelId}`,
   print: 'Print',
   share: 'Share',

@@ -1,3 +1,5 @@
+import type { MoneyFormatter } from '@/core/money';
+
 import { formatCount } from './counts';
 
 export const reportText = {
@@ -12,6 +14,7 @@ export const reportText = {
   contentsHint: 'The PDF has the map and every item with its photo, quantity and value.',
   missingPhotos: (count: number) =>
     `${formatCount(count, 'photo is', 'photos are')} left out: not stored on this phone.`,
+  tooLarge: 'This report is too large for one PDF. Choose a tag to report on part of the unit.',
   viewOnly: 'Only the owner and editors can print or share this report.',
   grouping: 'Totals',
   byLocation: 'By location',
@@ -23,7 +26,6 @@ export const reportText = {
   columns: {
     area: 'Area',
     tag: 'Tag',
-    item: 'Item',
     itemCount: 'Items',
     quantity: 'Qty',
     each: 'Each',
@@ -33,3 +35,7 @@ export const reportText = {
   emptyMessage:
     'Add items to this unit, with a value where you know it, and come back for the totals.',
 };
+
+export function formatValue(cents: number | null, formatMoney: MoneyFormatter): string {
+  return cents === null ? '–' : formatMoney(cents);
+}

@@ -41,7 +41,7 @@ export function layOutLabel(
     width: textWidth,
     height: container.name.trim() === '' ? contentHeight : contentHeight * 0.55,
     maxFontSize: contentHeight * 0.45,
-    wordBreakFontSize: contentHeight * 0.17,
+    wordBreakFontSize: textWidth * 0.1,
   });
   const name = fitText(container.name, {
     width: textWidth,

@@ -5,8 +5,8 @@ import { getTagKey, hasTag } from '../tags';
 
 export interface ValueTotals {
   itemCount: number;
-  /** Sum of quantity × value. */
-  valueCents: number;
+  /** Sum of quantity × value. Null when no item has a value, which is not a value of zero. */
+  valueCents: number | null;
   /** Items that have no value and so add nothing to `valueCents`. */
   unvaluedItemCount: number;
 }
@@ -48,10 +48,11 @@ export function getItemTotalCents({ valueCents, quantity }: Item): number | null
 }
 
 function sumItems(items: readonly Item[]): ValueTotals {
+  const values = items.map(getItemTotalCents).filter((cents) => cents !== null);
   return {
     itemCount: items.length,
-    valueCents: items.reduce((sum, item) => sum + (getItemTotalCents(item) ?? 0), 0),
-    unvaluedItemCount: items.filter((item) => item.valueCents === null).length,
+    valueCents: values.length === 0 ? null : values.reduce((sum, cents) => sum + cents),
+    unvaluedItemCount: items.length - values.length,
   };
 }
 

@@ -1,11 +1,15 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import type { Printer, PrintJob } from '@/services/device/deviceServices';
+import { TEMPORARY_DIRECTORY } from '@/services/files/fileStore';
 
 import { hasErrorCode } from './nativeErrors';
-import { nativeFileStore } from './nativeFileStore';
+import { nativeFileStore, resolveFile } from './nativeFileStore';
 
-async function renderPdf({ html, pageSize, marginPt = 0 }: PrintJob): Promise<string> {
+/** The print dialog shows the file's name. Android reads the file after `printAsync` resolves. */
+const PRINT_FILE_PATH = `${TEMPORARY_DIRECTORY}/Stowmap.pdf`;
+
+async function writePdf({ html, pageSize, marginPt = 0 }: PrintJob, path: string): Promise<void> {
   const { uri } = await printToFileAsync({
     html,
     // Android accepts only integers.
@@ -15,22 +19,20 @@ async function renderPdf({ html, pageSize, marginPt = 0 }: PrintJob): Promise<st
     // Without this, Android's WebView applies the system font scale.
     textZoom: 100,
   });
-  return uri;
+  await nativeFileStore.moveFromUri(uri, path);
 }
 
 export const nativePrinter: Printer = {
   async printHtml(job) {
     // Given HTML, Android would lay it out again for the paper size of the print dialog.
-    const uri = await renderPdf(job);
+    await writePdf(job, PRINT_FILE_PATH);
     try {
-      await printAsync({ uri });
+      await printAsync({ uri: resolveFile(PRINT_FILE_PATH).uri });
     } catch (error) {
       // iOS rejects when the user cancels.
       if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
 
-  async writePdf(job, path) {
-    await nativeFileStore.moveFromUri(await renderPdf(job), path);
-  },
+  writePdf,
 };

@@ -16,22 +16,18 @@ import {
 import { formatNumber } from '@/i18n/counts';
 import { formatSize } from '@/i18n/measurement';
 import { getDisplayName, recordText } from '@/i18n/records';
-import { reportText } from '@/i18n/report';
+import { formatValue, reportText } from '@/i18n/report';
 
 import { renderReportMap } from './reportMap';
 import { buildReportStyleSheet } from './reportStyleSheet';
 
-const NO_VALUE = '–';
 const { columns } = reportText;
 
-export interface ReportFormat {
+interface RenderContext {
   paperSize: PaperSize;
   lengthUnit: LengthUnit;
   formatMoney: MoneyFormatter;
   date: Date;
-}
-
-interface RenderContext extends ReportFormat {
   /** Data URIs by the id of an item or container. */
   thumbnailUris: ReadonlyMap<string, string>;
 }
@@ -47,19 +43,17 @@ function renderRecord(record: Item | Container, { thumbnailUris }: RenderContext
       ? [getDisplayName(record), renderDetail(record.tags.join(', '))]
       : html`<span class="label-id">${record.labelId}</span> ${record.name}`;
   return html`<div class="record">
-    ${thumbnailUri && html`<img alt="" src="${thumbnailUri}" />`}
     <div class="grow">${lines}${renderDetail(record.notes)}</div>
+    ${thumbnailUri && html`<img alt="" src="${thumbnailUri}" />`}
   </div>`;
 }
 
 function renderItemRow(item: Item, context: RenderContext): Markup {
-  const formatValue = (cents: number | null): string =>
-    cents === null ? NO_VALUE : context.formatMoney(cents);
   return html`<tr>
     <td>${renderRecord(item, context)}</td>
     <td class="number">${formatNumber(item.quantity)}</td>
-    <td class="number">${formatValue(item.valueCents)}</td>
-    <td class="number">${formatValue(getItemTotalCents(item))}</td>
+    <td class="number">${formatValue(item.valueCents, context.formatMoney)}</td>
+    <td class="number">${formatValue(getItemTotalCents(item), context.formatMoney)}</td>
   </tr>`;
 }
 
@@ -76,7 +70,7 @@ function renderGroup({ container, items, totals }: ReportGroup, context: RenderC
     ${items.map((item) => renderItemRow(item, context))}
     <tr class="subtotal">
       <td colspan="2">${reportText.itemCount(totals.itemCount)}</td>
-      <td colspan="2" class="number">${context.formatMoney(totals.valueCents)}</td>
+      <td colspan="2" class="number">${formatValue(totals.valueCents, context.formatMoney)}</td>
     </tr>
   </table>`;
 }
@@ -101,7 +95,7 @@ function renderTotalsTable(
         html`<tr>
           <td>${name}</td>
           <td class="number">${formatNumber(totals.itemCount)}</td>
-          <td class="number">${formatMoney(totals.valueCents)}</td>
+          <td class="number">${formatValue(totals.valueCents, formatMoney)}</td>
         </tr>`,
     )}
   </table>`;
@@ -109,7 +103,7 @@ function renderTotalsTable(
 
 function renderSummary(
   report: UnitReport,
-  { lengthUnit, formatMoney, date }: ReportFormat,
+  { lengthUnit, formatMoney, date }: RenderContext,
 ): Markup {
   const { unit, tag, areas, sections, tagTotals, totals } = report;
   const areaRows = sections.map((section) => ({ ...section, name: getSectionName(section) }));
@@ -125,7 +119,7 @@ function renderSummary(
       </div>
       <div class="number">
         <p>${reportText.totalValue}</p>
-        <p class="total">${formatMoney(totals.valueCents)}</p>
+        <p class="total">${formatValue(totals.valueCents, formatMoney)}</p>
         <p>${reportText.itemCount(totals.itemCount)}</p>
         ${totals.unvaluedItemCount > 0 && renderDetail(reportText.unvalued(totals.unvaluedItemCount))}
       </div>

@@ -6,21 +6,23 @@ export const REPORT_MARGIN_PT = 42;
 export function buildReportStyleSheet({ widthPt, heightPt }: PaperSize): string {
   return `
     @page { size: ${widthPt}pt ${heightPt}pt; margin: ${REPORT_MARGIN_PT}pt; }
-    * { margin: 0; -webkit-print-color-adjust: exact; }
+    @page { @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
+    * { margin: 0; -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
     body { font: 10pt/1.35 Helvetica, Arial, sans-serif; color: #1c211e; overflow-wrap: anywhere; }
     header, .overview { display: flex; gap: 24pt; align-items: flex-start; }
     header { padding-bottom: 14pt; margin-bottom: 18pt; border-bottom: 2pt solid; }
     .grow { flex: 1; min-width: 0; }
     h1, .total { font-size: 22pt; font-weight: bold; line-height: 1.2; }
     h2 { margin-top: 22pt; font-size: 14pt; break-after: avoid; }
-    table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+    table { width: 100%; border-collapse: collapse; }
     body > table { margin-top: 8pt; }
     .overview table + table { margin-top: 16pt; }
+    table + .detail { margin: 4pt 6pt; }
     thead { break-after: avoid; }
     tr { break-inside: avoid; }
     th, td { padding: 4pt 6pt; border-bottom: 0.5pt solid #d6dcd5; text-align: left; }
     th { background: #f3f5f2; }
-    .number { text-align: right; }
+    .number { text-align: right; white-space: nowrap; }
     th.number { width: 74pt; }
     th.count { width: 46pt; }
     .subtotal td { border-bottom: 0; font-weight: bold; }

@@ -6,7 +6,6 @@ import Svg, { Text } from 'react-native-svg';
 import { layOutLabel } from '@/core/labels/labelLayout';
 import type { SheetFormat } from '@/core/labels/sheetFormats';
 import type { Container } from '@/core/records';
-import { fontFamilies } from '@/ui/theme';
 
 interface LabelPreviewProps {
   container: Container;
@@ -26,14 +25,8 @@ export const LabelPreview = memo(function LabelPreview({
   return (
     <>
       <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
-        {lines.map(({ text, x, baselineY, fontSize, fontWeight }) => (
-          <Text
-            key={baselineY}
-            x={x}
-            y={baselineY}
-            fontSize={fontSize}
-            fontFamily={fontWeight === 'bold' ? fontFamilies.bold : fontFamilies.regular}
-          >
+        {lines.map(({ text, baselineY, ...textProps }) => (
+          <Text {...textProps} key={baselineY} y={baselineY} fontFamily="Helvetica">
             {text}
           </Text>
         ))}

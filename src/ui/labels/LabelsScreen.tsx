@@ -70,7 +70,13 @@ export function LabelsScreen({ recordIds }: { recordIds: readonly string[] }): R
   return (
     <Screen
       title={labelsText.title}
-      footer={<PrintBar fileNamePrefix="labels" createPrintJob={createPrintJob} />}
+      footer={
+        <PrintBar
+          fileNamePrefix="labels"
+          tooLargeMessage={labelsText.tooLarge}
+          createPrintJob={createPrintJob}
+        />
+      }
     >
       <PagePager
         format={format}
@@ -80,6 +86,7 @@ export function LabelsScreen({ recordIds }: { recordIds: readonly string[] }): R
       />
       {qrDisabledCount > 0 && <Banner message={labelsText.withoutQrCode(qrDisabledCount)} />}
       <SectionHeading title={labelsText.summary(containers.length, pages.length)} />
+      <AppText variant="secondary">{labelsText.printHint}</AppText>
       <RowGroup>
         <SheetFormatRow formatId={formatId} onChange={changeFormat} />
         <ListRow
@@ -97,7 +104,6 @@ export function LabelsScreen({ recordIds }: { recordIds: readonly string[] }): R
         />
         <PrinterOffsetRow />
       </RowGroup>
-      <AppText variant="secondary">{labelsText.printHint}</AppText>
     </Screen>
   );
 }

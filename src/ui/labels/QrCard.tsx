@@ -19,7 +19,7 @@ import { routes } from '@/ui/navigation/routes';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/ui/theme';
 
 const QR_CODE_SIZE = 110;
-const QUIET_ZONE = 12;
+const QUIET_ZONE = 14;
 
 async function renderPng(svg: Svg): Promise<Uint8Array> {
   // iOS calls back without an argument when the view cannot be drawn.
@@ -67,15 +67,15 @@ export function QrCard({ container }: { container: Container }): ReactElement | 
         {canEdit ? (
           <SwitchRow
             title={qrCardText.title}
-            subtitle={qrEnabled ? undefined : qrCardText.offHint}
+            subtitle={qrEnabled ? undefined : qrCardText.hint}
             isChecked={qrEnabled}
             onChange={toggleAction.run}
             style={styles.titleRow}
           />
         ) : (
-          <ListRow title={qrCardText.title} style={styles.titleRow} />
+          <ListRow title={qrCardText.title} subtitle={qrCardText.hint} style={styles.titleRow} />
         )}
-        {qrEnabled && (
+        {qrEnabled && canEdit && (
           <View style={styles.buttons}>
             <Button
               variant="secondary"
@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   controls: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
   titleRow: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 0, paddingVertical: 0 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

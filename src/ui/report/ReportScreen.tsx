@@ -5,17 +5,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatFileNameSegment } from '@/core/fileNames';
 import { PAPER_SIZES } from '@/core/paperSizes';
-import type { ReportProgress } from '@/core/progress';
+import { scaleProgress, type ReportProgress } from '@/core/progress';
 import type { Unit } from '@/core/records';
 import { buildUnitReport } from '@/core/report/unitReport';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useInventory } from '@/hooks/useInventory';
 import { usePhotoStore } from '@/hooks/usePhotoStore';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useServices } from '@/hooks/useServices';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { reportText } from '@/i18n/report';
 import type { PrintJob } from '@/services/device/deviceServices';
-import { createReportPrintJob, selectReportPhotos } from '@/services/report/reportPrintJob';
+import { renderReportHtml } from '@/services/report/reportHtml';
+import { REPORT_MARGIN_PT } from '@/services/report/reportStyleSheet';
+import { encodeThumbnails, selectThumbnails } from '@/services/report/reportThumbnails';
 import {
   AppText,
   Banner,
@@ -34,6 +37,7 @@ import { ReportSummary } from './ReportSummary';
 import { TotalsRow } from './TotalsRow';
 import { listTotalsRows, type TotalsGrouping } from './totalsRows';
 
+const THUMBNAIL_PROGRESS_SHARE = 0.7;
 const GROUPING_OPTIONS = [
   { value: 'location', label: reportText.byLocation },
   { value: 'tag', label: reportText.byTag },
@@ -56,6 +60,7 @@ export function ReportScreen({ unitId }: { unitId: string }): ReactElement {
 function UnitReportScreen({ unit }: { unit: Unit }): ReactElement {
   const inventory = useInventory();
   const photoStore = usePhotoStore();
+  const { fileStore, imageCompressor } = useServices();
   const { canEdit } = useUnitAccess(unit.id);
   const { formatMoney } = useCurrency();
   const { lengthUnit } = usePreferences();
@@ -71,15 +76,24 @@ function UnitReportScreen({ unit }: { unit: Unit }): ReactElement {
     () => buildUnitReport(inventory, unit, tagFilter.selectedTag),
     [inventory, unit, tagFilter.selectedTag],
   );
-  const { photos, missingCount } = useMemo(
-    () => selectReportPhotos(report, inventory, photoStore),
+  const { thumbnails, missingCount } = useMemo(
+    () => selectThumbnails(report, inventory, photoStore),
     [report, inventory, photoStore],
   );
   const rows = useMemo(() => listTotalsRows(report, grouping), [report, grouping]);
 
-  function createPrintJob(reportProgress: ReportProgress): Promise<PrintJob> {
-    const format = { paperSize, lengthUnit, formatMoney, date: new Date() };
-    return createReportPrintJob({ report, photos, photoStore, ...format }, reportProgress);
+  async function createPrintJob(reportProgress: ReportProgress): Promise<PrintJob> {
+    const thumbnailUris = await encodeThumbnails(
+      thumbnails,
+      { photoStore, fileStore, imageCompressor },
+      scaleProgress(reportProgress, 0, THUMBNAIL_PROGRESS_SHARE),
+    );
+    const html = await renderReportHtml(
+      report,
+      { paperSize, lengthUnit, formatMoney, date: new Date(), thumbnailUris },
+      scaleProgress(reportProgress, THUMBNAIL_PROGRESS_SHARE, 1),
+    );
+    return { html, pageSize: paperSize, marginPt: REPORT_MARGIN_PT };
   }
 
   const fileNamePrefix = `report-${formatFileNameSegment(unit.name, 'unit')}`;
@@ -88,7 +102,13 @@ function UnitReportScreen({ unit }: { unit: Unit }): ReactElement {
       title={reportText.title}
       layout="fixed"
       footer={
-        canEdit && <PrintBar fileNamePrefix={fileNamePrefix} createPrintJob={createPrintJob} />
+        canEdit && (
+          <PrintBar
+            fileNamePrefix={fileNamePrefix}
+            tooLargeMessage={reportText.tooLarge}
+            createPrintJob={createPrintJob}
+          />
+        )
       }
     >
       <FlashList

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MoneyFormatter } from '@/core/money';
 import type { UnitReport } from '@/core/report/unitReport';
-import { reportText } from '@/i18n/report';
+import { formatValue, reportText } from '@/i18n/report';
 import { AppText, Card, Separator } from '@/ui/components';
 import { MiniMap } from '@/ui/map/MiniMap';
 import { spacing } from '@/ui/theme';
@@ -24,7 +24,7 @@ export function ReportSummary({ report, formatMoney, note }: ReportSummaryProps)
             {reportText.totalValueIn(unit.name)}
           </AppText>
           <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(totals.valueCents)}
+            {formatValue(totals.valueCents, formatMoney)}
           </AppText>
           <AppText variant="bodyMedium">{reportText.itemCount(totals.itemCount)}</AppText>
           {totals.unvaluedItemCount > 0 && (

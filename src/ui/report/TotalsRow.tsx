@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MoneyFormatter } from '@/core/money';
-import { recordText } from '@/i18n/records';
-import { reportText } from '@/i18n/report';
+import { formatValue, reportText } from '@/i18n/report';
 import { AppText, ListRow } from '@/ui/components';
 import { AreaDot, LabelId } from '@/ui/records';
 import { createThemedStyles, spacing } from '@/ui/theme';
 
 import type { TotalsRowData } from './totalsRows';
+
+/** The value moves to its own line rather than leave the name less than this. */
+const MIN_NAME_WIDTH = 130;
 
 interface TotalsRowProps {
   row: TotalsRowData;
@@ -18,60 +20,41 @@ interface TotalsRowProps {
 
 export function TotalsRow({ row, formatMoney }: TotalsRowProps): ReactElement {
   const styles = useStyles();
-  const { itemCount, valueCents } = row.totals;
-  const subtitle = reportText.itemCount(itemCount);
-  const variant = row.kind === 'container' ? 'body' : 'bodyStrong';
-  const value = (
-    <AppText variant={variant} color={valueCents === 0 ? 'textSecondary' : 'textPrimary'}>
-      {formatMoney(valueCents)}
-    </AppText>
-  );
-  const renderName = (name: string): ReactElement => (
-    <AppText variant={variant} numberOfLines={2} style={styles.name}>
-      {name}
-    </AppText>
-  );
-
-  switch (row.kind) {
-    case 'tag':
-      return (
-        <ListRow icon={Tag} title={renderName(row.tag)} subtitle={subtitle} trailing={value} />
-      );
-    case 'area':
-      return (
-        <ListRow
-          leading={<AreaDot color={row.area?.color} />}
-          title={renderName(row.area?.name ?? recordText.unsorted)}
-          subtitle={subtitle}
-          trailing={value}
-          style={styles.areaRow}
-        />
-      );
-    case 'container':
-      return (
-        <ListRow
-          title={
-            <View style={styles.containerTitle}>
-              {row.container && <LabelId text={row.container.labelId} />}
-              {renderName(row.container?.name ?? reportText.looseItems)}
+  const { kind, name, labelId, color, totals } = row;
+  const variant = kind === 'container' ? 'body' : 'bodyStrong';
+  return (
+    <ListRow
+      icon={kind === 'tag' ? Tag : undefined}
+      leading={kind === 'area' ? <AreaDot color={color} /> : undefined}
+      style={kind !== 'tag' && styles[kind]}
+      title={
+        <View style={styles.line}>
+          <View style={styles.subject}>
+            <View style={styles.line}>
+              {labelId !== undefined && <LabelId text={labelId} />}
+              <AppText variant={variant} numberOfLines={2} style={styles.text}>
+                {name}
+              </AppText>
             </View>
-          }
-          subtitle={subtitle}
-          trailing={value}
-          style={styles.containerRow}
-        />
-      );
-  }
+            <AppText variant="secondary">{reportText.itemCount(totals.itemCount)}</AppText>
+          </View>
+          <AppText
+            variant={variant}
+            color={totals.valueCents === null ? 'textSecondary' : 'textPrimary'}
+            style={styles.text}
+          >
+            {formatValue(totals.valueCents, formatMoney)}
+          </AppText>
+        </View>
+      }
+    />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  areaRow: { backgroundColor: colors.surfaceMuted },
-  containerRow: { paddingLeft: spacing.lg + spacing.xl },
-  containerTitle: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  name: { flexShrink: 1 },
+  area: { backgroundColor: colors.surfaceMuted },
+  container: { paddingLeft: spacing.lg + spacing.xl },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  subject: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
+  text: { flexShrink: 1 },
 }));

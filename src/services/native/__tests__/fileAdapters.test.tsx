@@ -115,7 +115,7 @@ describe('nativePrinter', () => {
     expect(printToFileAsync).toHaveBeenLastCalledWith(
       expect.objectContaining({ width: 595, height: 842, textZoom: 100 }),
     );
-    expect(printAsync).toHaveBeenLastCalledWith({ uri: PDF_URI });
+    expect(printAsync).toHaveBeenLastCalledWith({ uri: 'file:///cache/temporary/Stowmap.pdf' });
   });
 
   test('resolves when the user cancels on iOS', async () => {
