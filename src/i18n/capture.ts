@@ -2,9 +2,8 @@ import { formatCount } from './counts';
 
 export const captureText = {
   title: 'Rapid capture',
-  hint: 'One photo per item. Scan another label to switch boxes.',
+  hint: 'Scan another label to switch boxes',
   destination: 'Adding to',
-  changeDestination: 'Change',
   switched: (labelId: string) => `Now adding to ${labelId}`,
   takePhoto: 'Take photo',
   addedCount: (count: number) => `${formatCount(count, 'item')} added`,

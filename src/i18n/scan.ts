@@ -36,7 +36,7 @@ export const scanToPlaceText = {
   alreadyPlaced: (labelId: string) => `${labelId} is already here`,
   undone: (labelId: string) => `${labelId} is back where it was`,
   failedTitle: (labelId: string) => `${labelId} wasn’t placed`,
-  unplacedCount: (count: number) => `${formatNumber(count)} still unplaced`,
+  unplacedCount: (count: number) => `${formatNumber(count)} still unplaced. Scan or tap one.`,
   allPlaced: 'Every box in this unit is on the map.',
   place: (labelId: string) => `Place ${labelId} here`,
 };

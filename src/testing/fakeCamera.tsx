@@ -12,10 +12,12 @@ let pictureCount = 0;
 
 const getPermission = async () => permission;
 
+export const takePictureAsync = jest.fn(async () => ({
+  uri: `file:///picture-${++pictureCount}.jpg`,
+}));
+
 function CameraView({ ref, onCameraReady, ...props }: CameraViewProps & { ref?: Ref<unknown> }) {
-  useImperativeHandle(ref, () => ({
-    takePictureAsync: async () => ({ uri: `file:///picture-${++pictureCount}.jpg` }),
-  }));
+  useImperativeHandle(ref, () => ({ takePictureAsync }));
   const reportReady = useEffectEvent(() => onCameraReady?.());
   useEffect(() => void reportReady(), []);
   return <View {...props} testID={CAMERA_TEST_ID} />;

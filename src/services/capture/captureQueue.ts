@@ -13,8 +13,8 @@ interface Shot {
   itemId?: string;
   /** Where the item is created. */
   parentId: string;
-  /** The camera's cache file. Absent once it has moved into the capture directory. */
-  cameraUri?: string;
+  /** The cache file of the camera or gallery. Absent once it has moved into the capture directory. */
+  sourceUri?: string;
 }
 
 export interface CaptureState {
@@ -41,16 +41,17 @@ export class CaptureQueue {
     this.directory = `${database.directory}/captures`;
   }
 
-  /** Checks one more shot in the unit `unitId`, counting the shots that are not yet photos. */
-  findLimitProblem(unitId: string): LimitProblem | undefined {
+  /** Checks `shotCount` more shots in the unit `unitId`, on top of those that are not yet photos. */
+  findLimitProblem(unitId: string, shotCount = 1): LimitProblem | undefined {
     const { savingCount, failures } = this.state.getState();
-    const addition = { itemCount: 1, photoCount: savingCount + failures.length + 1, photoBytes: 1 };
+    const photoCount = savingCount + failures.length + shotCount;
+    const addition = { itemCount: shotCount, photoCount, photoBytes: 1 };
     return this.database.repositories.access.findLimitProblem(addition, unitId);
   }
 
   /** Resolves when the shot is saved or listed in `failures`. */
-  addShot(parentId: string, cameraUri: string): Promise<void> {
-    return this.processShot({ parentId, cameraUri });
+  addShot(parentId: string, sourceUri: string): Promise<void> {
+    return this.processShot({ parentId, sourceUri });
   }
 
   /** Resumes the shots that were unfinished when the app last stopped. */
@@ -61,7 +62,7 @@ export class CaptureQueue {
     const recoveries = this.fileStore.listFileNames(this.directory).map((fileName) => {
       const itemId = fileName.slice(0, -FILE_EXTENSION.length);
       const item = inventory.getRecordOfType('item', itemId);
-      return item && inventory.listStoredChildren(itemId).length === 0
+      return item
         ? this.processShot({ itemId, parentId: item.parentId })
         : this.fileStore.deleteFile(this.getPicturePath(itemId));
     });
@@ -93,9 +94,9 @@ export class CaptureQueue {
     this.state.setState(({ savingCount }) => ({ savingCount: savingCount + 1 }));
     try {
       const itemId = (shot.itemId ??= await this.createItem(shot.parentId));
-      if (shot.cameraUri !== undefined) {
-        await this.fileStore.moveFromUri(shot.cameraUri, this.getPicturePath(itemId));
-        shot.cameraUri = undefined;
+      if (shot.sourceUri !== undefined) {
+        await this.fileStore.moveFromUri(shot.sourceUri, this.getPicturePath(itemId));
+        shot.sourceUri = undefined;
       }
       // A decoded 12-megapixel picture takes 48 MB, so only one is in memory at a time.
       await this.runSerially(() => this.attachPhoto(itemId));
@@ -122,7 +123,12 @@ export class CaptureQueue {
     const pictureUri = this.fileStore.getUri(picturePath);
     if (pictureUri === undefined) throw new Error(`Picture file ${picturePath} does not exist`);
     const photo = await photoStore.importImage(pictureUri);
-    await repositories.photos.addPhotos(itemId, [photo]);
+
+    // An earlier attempt may have stopped between the commit and the deletion of the picture.
+    const existingPhotos = store.getInventory().listChildren(itemId, 'photo');
+    if (!existingPhotos.some(({ bytes }) => bytes === photo.bytes)) {
+      await repositories.photos.addPhotos(itemId, [photo]);
+    }
     await this.fileStore.deleteFile(picturePath);
   }
 }

@@ -1,30 +1,22 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText, Banner } from '@/ui/components';
+import { AppText } from '@/ui/components';
 import { darkColors, radii, spacing } from '@/ui/theme';
 
 /** The four rounded corners of a 100 × 100 square. */
 const RETICLE_PATH =
   'M2 20V9a7 7 0 0 1 7-7h11M80 2h11a7 7 0 0 1 7 7v11M98 80v11a7 7 0 0 1-7 7H80M20 98H9a7 7 0 0 1-7-7V80';
 
-export type CameraNotice = ComponentProps<typeof Banner>;
-
 interface CameraOverlayProps {
-  hint: string;
-  /** Replaces `hint`. */
-  notice: CameraNotice | undefined;
-  hasReticle?: boolean;
+  hasReticle: boolean;
+  hint: string | undefined;
 }
 
-export function CameraOverlay({
-  hint,
-  notice,
-  hasReticle = false,
-}: CameraOverlayProps): ReactElement {
+export function CameraOverlay({ hasReticle, hint }: CameraOverlayProps): ReactElement {
   return (
-    <View style={styles.overlay}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {hasReticle && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.center]}>
           <View style={styles.reticle}>
@@ -32,7 +24,7 @@ export function CameraOverlay({
               <Path
                 d={RETICLE_PATH}
                 fill="none"
-                stroke={darkColors.labelBackground}
+                stroke={darkColors.textPrimary}
                 strokeWidth={2}
                 strokeLinecap="round"
               />
@@ -40,9 +32,7 @@ export function CameraOverlay({
           </View>
         </View>
       )}
-      {notice ? (
-        <Banner {...notice} />
-      ) : (
+      {hint !== undefined && (
         <View style={styles.hint}>
           <AppText variant="secondary" color="textPrimary" style={styles.hintText}>
             {hint}
@@ -54,7 +44,7 @@ export function CameraOverlay({
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, justifyContent: 'flex-end', padding: spacing.md },
+  overlay: { justifyContent: 'flex-end', padding: spacing.md },
   center: { alignItems: 'center', justifyContent: 'center' },
   reticle: { width: '70%', height: '50%', maxHeight: 260 },
   hint: {

@@ -4,10 +4,21 @@ import { StyleSheet } from 'react-native';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 
+/**
+ * The picture is rotated and compressed later. `skipProcessing` spares Android from decoding and
+ * encoding it at full size before the next shot; iOS always encodes it, at `quality`.
+ */
+const PICTURE_OPTIONS = { skipProcessing: true, quality: 0.9 };
+
+export interface Camera {
+  /** Resolves to the URI of a JPEG in the cache. Rejects if the camera is released first. */
+  takePicture: () => Promise<string>;
+}
+
 interface CameraPreviewProps extends Pick<CameraViewProps, 'onBarcodeScanned' | 'onMountError'> {
   isTorchOn: boolean;
   onCameraReady: () => void;
-  onCameraChange?: (camera: CameraView | null) => void;
+  onCameraChange?: (camera: Camera | null) => void;
 }
 
 /** One camera session. Unmounting releases the camera; the `active` prop does so only on iOS. */
@@ -17,19 +28,31 @@ export function CameraPreview({
   onCameraChange,
   ...eventProps
 }: CameraPreviewProps): ReactElement {
-  const cameraRef = useRef<CameraView>(null);
+  const viewRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (!isReady) return;
-    onCameraChange?.(cameraRef.current);
-    return () => onCameraChange?.(null);
+    const view = viewRef.current;
+    if (!isReady || !view || !onCameraChange) return;
+    let rejectPicture: ((error: Error) => void) | undefined;
+    onCameraChange({
+      takePicture: () =>
+        new Promise((resolve, reject) => {
+          rejectPicture = reject;
+          view.takePictureAsync(PICTURE_OPTIONS).then(({ uri }) => resolve(uri), reject);
+        }),
+    });
+    return () => {
+      // Android never settles a picture whose view is destroyed before the file is written.
+      rejectPicture?.(new Error('The camera was released during takePictureAsync'));
+      onCameraChange(null);
+    };
   }, [isReady, onCameraChange]);
 
   return (
     <CameraView
       {...eventProps}
-      ref={cameraRef}
+      ref={viewRef}
       facing="back"
       barcodeScannerSettings={BARCODE_SETTINGS}
       enableTorch={isReady && isTorchOn}

@@ -1,4 +1,3 @@
-import type { CameraView } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -6,12 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { LabelResolution } from '@/core/labels/labelLink';
 import { cameraText } from '@/i18n/scan';
-import { IconButton, Screen } from '@/ui/components';
+import { Banner, IconButton, Screen, type Action } from '@/ui/components';
 import { ColorSchemeOverride, darkColors, radii, spacing } from '@/ui/theme';
 
-import { CameraPreview } from './CameraPreview';
+import { CameraOverlay } from './CameraOverlay';
+import { CameraPreview, type Camera } from './CameraPreview';
 import { CameraUnavailable } from './CameraUnavailable';
 import { useCameraAccess } from './useCameraAccess';
+import type { CameraNotice } from './useScanFeedback';
 import { useScanHandler } from './useScanHandler';
 
 interface CameraScreenProps {
@@ -21,9 +22,13 @@ interface CameraScreenProps {
   isScanPaused?: boolean;
   onScan: (resolution: LabelResolution) => void;
   /** Receives the camera once it can take a picture, and null when it is released. Must be stable. */
-  onCameraChange?: (camera: CameraView | null) => void;
-  /** Drawn over the camera's picture. */
-  overlay: ReactNode;
+  onCameraChange?: (camera: Camera | null) => void;
+  hasReticle?: boolean;
+  hint: string;
+  /** Replaces `hint`. It also shows without a camera. */
+  notice: CameraNotice | undefined;
+  /** Offered in place of the picture while the camera is denied or has failed. */
+  fallbackAction?: Action;
   /** The controls under the picture. They also show without a camera. */
   children: ReactNode;
 }
@@ -35,7 +40,10 @@ export function CameraScreen({
   isScanPaused = false,
   onScan,
   onCameraChange,
-  overlay,
+  hasReticle = false,
+  hint,
+  notice,
+  fallbackAction,
   children,
 }: CameraScreenProps): ReactElement {
   const { permissionStatus, requestPermission, isOnScreen } = useCameraAccess();
@@ -77,13 +85,23 @@ export function CameraScreen({
             />
           )}
           {status === 'granted' ? (
-            overlay
+            <CameraOverlay hasReticle={hasReticle} hint={notice ? undefined : hint} />
           ) : (
             <CameraUnavailable
               status={status}
+              fallbackAction={fallbackAction}
               onRequestPermission={requestPermission}
               onRetry={() => setHasFailed(false)}
             />
+          )}
+          {notice && (
+            <ScrollView
+              style={styles.notice}
+              contentContainerStyle={styles.noticeContent}
+              alwaysBounceVertical={false}
+            >
+              <Banner {...notice} />
+            </ScrollView>
           )}
         </View>
         <ScrollView
@@ -102,6 +120,7 @@ const styles = StyleSheet.create({
   torchButton: { paddingRight: spacing.md },
   viewfinder: {
     flex: 1,
+    justifyContent: 'flex-end',
     minHeight: 200,
     overflow: 'hidden',
     marginHorizontal: spacing.lg,
@@ -109,6 +128,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: darkColors.surface,
   },
+  notice: { flexGrow: 0 },
+  noticeContent: { padding: spacing.md },
   controls: { flexGrow: 0, maxHeight: '55%' },
   controlsContent: { gap: spacing.md, padding: spacing.lg },
 });

@@ -1,14 +1,15 @@
 import * as Haptics from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentProps } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { LabelProblem } from '@/core/labels/labelLink';
 import { describeLabelProblem } from '@/i18n/scan';
-
-import type { CameraNotice } from './CameraOverlay';
+import type { Banner } from '@/ui/components';
 
 const NOTICE_DURATION_MS = 10_000;
+
+export type CameraNotice = ComponentProps<typeof Banner>;
 
 export interface ScanFeedback {
   notice: CameraNotice | undefined;

@@ -5,8 +5,8 @@ import type { Destination } from '@/core/destinations';
 import type { LabelResolution } from '@/core/labels/labelLink';
 import { useRepositories } from '@/hooks/useRepositories';
 import { captureText } from '@/i18n/capture';
+import { photoText } from '@/i18n/photos';
 import { recordText } from '@/i18n/records';
-import { CameraOverlay } from '@/ui/camera/CameraOverlay';
 import { CameraScreen } from '@/ui/camera/CameraScreen';
 import { useScanFeedback } from '@/ui/camera/useScanFeedback';
 import { ListRow, RowGroup, showToast } from '@/ui/components';
@@ -66,19 +66,27 @@ function RapidCaptureCamera({
       isScanPaused={isPickerOpen}
       onScan={handleScan}
       onCameraChange={capture.setCamera}
-      overlay={<CameraOverlay hint={captureText.hint} notice={capture.notice ?? feedback.notice} />}
+      hint={captureText.hint}
+      notice={capture.notice ?? feedback.notice}
+      fallbackAction={
+        capture.pickFromGallery && {
+          label: photoText.chooseFromGallery,
+          onPress: capture.pickFromGallery,
+        }
+      }
     >
       <RowGroup>
         <ListRow
           caption={captureText.destination}
           title={<LocationLine location={destination.location} />}
-          trailing={captureText.changeDestination}
+          hasChevron
           onPress={() => setIsPickerOpen(true)}
         />
       </RowGroup>
       <ShutterBar
         itemIds={capture.itemIds}
         canTakeShot={capture.canTakeShot}
+        isTakingShot={capture.isTakingShot}
         onTakeShot={capture.takeShot}
         onDone={finishCapture}
       />

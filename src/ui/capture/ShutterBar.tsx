@@ -20,6 +20,7 @@ const SHUTTER_SIZE = 76;
 interface ShutterBarProps {
   itemIds: readonly string[];
   canTakeShot: boolean;
+  isTakingShot: boolean;
   onTakeShot: () => void;
   onDone: () => void;
 }
@@ -27,6 +28,7 @@ interface ShutterBarProps {
 export function ShutterBar({
   itemIds,
   canTakeShot,
+  isTakingShot,
   onTakeShot,
   onDone,
 }: ShutterBarProps): ReactElement {
@@ -54,7 +56,13 @@ export function ShutterBar({
         <View style={styles.shutter} />
       </Pressable>
       <View style={styles.end}>
-        <Button variant="secondary" label={commonText.done} onPress={onDone} style={styles.done} />
+        <Button
+          variant="secondary"
+          label={commonText.done}
+          isDisabled={isTakingShot}
+          onPress={onDone}
+          style={styles.done}
+        />
       </View>
     </View>
   );

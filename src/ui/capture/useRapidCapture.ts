@@ -1,4 +1,4 @@
-import type { CameraView } from 'expo-camera';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -10,18 +10,20 @@ import { captureText } from '@/i18n/capture';
 import { commonText } from '@/i18n/common';
 import { describeError } from '@/i18n/errors';
 import { describeLimitProblem } from '@/i18n/limits';
-import type { CameraNotice } from '@/ui/camera/CameraOverlay';
-import type { ScanFeedback } from '@/ui/camera/useScanFeedback';
+import type { Camera } from '@/ui/camera/CameraPreview';
+import type { CameraNotice, ScanFeedback } from '@/ui/camera/useScanFeedback';
 import { findPlansAction } from '@/ui/feedback';
 import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
 
-/** The picture is compressed again later, so the camera's maximum would only cost time. */
-const PICTURE_QUALITY = 0.9;
+const MAX_GALLERY_IMAGE_COUNT = 50;
 
 interface RapidCapture {
-  setCamera: (camera: CameraView | null) => void;
+  setCamera: (camera: Camera | null) => void;
   canTakeShot: boolean;
+  isTakingShot: boolean;
   takeShot: () => void;
+  /** Adds an item for each chosen image. Undefined at a plan limit. */
+  pickFromGallery: (() => void) | undefined;
   /** The items added since the screen opened, oldest first. */
   itemIds: readonly string[];
   /** Describes failed shots or a reached limit. */
@@ -29,24 +31,35 @@ interface RapidCapture {
 }
 
 export function useRapidCapture(destination: Destination, feedback: ScanFeedback): RapidCapture {
-  const { dialogs } = useServices();
+  const { dialogs, imagePicker } = useServices();
   const queue = useCaptureQueue();
   const { itemIds, failures, savingCount } = useStore(queue.state);
   const [initialItemCount] = useState(itemIds.length);
-  const [camera, setCamera] = useState<CameraView | null>(null);
+  const [camera, setCamera] = useState<Camera | null>(null);
   // An upgrade on the Plans screen must lift the limit here.
   usePlan();
-  const limitProblem = queue.findLimitProblem(destination.location.unit.id);
+  const unitId = destination.location.unit.id;
+  const limitProblem = queue.findLimitProblem(unitId);
 
   const shotAction = useAsyncAction(
     async () => {
       if (!camera) return;
-      const picture = await camera.takePictureAsync({ quality: PICTURE_QUALITY });
-      void queue.addShot(destination.id, picture.uri);
+      void queue.addShot(destination.id, await camera.takePicture());
       feedback.reportSuccess();
     },
     () => feedback.reportFailure(captureText.pictureFailedTitle, captureText.pictureFailedMessage),
   );
+
+  // Closing the screen releases the camera, which would lose the picture that it is taking.
+  usePreventRemove(shotAction.isRunning, () => {});
+
+  const galleryAction = useAsyncAction(async () => {
+    let allowedCount = MAX_GALLERY_IMAGE_COUNT;
+    while (allowedCount > 1 && queue.findLimitProblem(unitId, allowedCount)) allowedCount -= 1;
+    const result = await imagePicker.pickImages('gallery', allowedCount);
+    if (result.status !== 'picked') return;
+    for (const uri of result.uris) void queue.addShot(destination.id, uri);
+  });
 
   const discardAction = useAsyncAction(async () => {
     const isConfirmed = await dialogs.confirm({
@@ -81,7 +94,9 @@ export function useRapidCapture(destination: Destination, feedback: ScanFeedback
   return {
     setCamera,
     canTakeShot: camera !== null && !limitProblem && !shotAction.isRunning,
+    isTakingShot: shotAction.isRunning,
     takeShot: shotAction.run,
+    pickFromGallery: limitProblem ? undefined : galleryAction.run,
     itemIds: itemIds.slice(initialItemCount),
     notice: getNotice(),
   };

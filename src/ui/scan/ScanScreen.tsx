@@ -5,7 +5,6 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { LabelResolution } from '@/core/labels/labelLink';
 import type { Container } from '@/core/records';
 import { scanText } from '@/i18n/scan';
-import { CameraOverlay } from '@/ui/camera/CameraOverlay';
 import { CameraScreen } from '@/ui/camera/CameraScreen';
 import { useScanFeedback } from '@/ui/camera/useScanFeedback';
 import { Button } from '@/ui/components';
@@ -43,7 +42,9 @@ export function ScanScreen(): ReactElement {
       header="tab"
       isScanPaused={isTyping}
       onScan={handleScan}
-      overlay={<CameraOverlay hasReticle hint={scanText.hint} notice={feedback.notice} />}
+      hasReticle
+      hint={scanText.hint}
+      notice={feedback.notice}
     >
       <Button
         variant="secondary"

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { commonText } from '@/i18n/common';
 import { scanToPlaceText } from '@/i18n/scan';
-import { CameraOverlay } from '@/ui/camera/CameraOverlay';
 import { CameraScreen } from '@/ui/camera/CameraScreen';
 import { useScanFeedback } from '@/ui/camera/useScanFeedback';
 import { AppText, Button, ButtonRow } from '@/ui/components';
@@ -22,6 +22,8 @@ import { usePlacements } from './usePlacements';
 const MINI_MAP_SIZE = 60;
 
 export function ScanToPlaceScreen({ areaId }: { areaId: string }): ReactElement {
+  // Scanning involves no touch, so the screen would lock between two boxes.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const inventory = useInventory();
   const { canEdit } = useUnitAccess(areaId);
   const feedback = useScanFeedback();
@@ -41,7 +43,9 @@ export function ScanToPlaceScreen({ areaId }: { areaId: string }): ReactElement 
       title={scanToPlaceText.title}
       header="close"
       onScan={handleScan}
-      overlay={<CameraOverlay hasReticle hint={scanToPlaceText.hint} notice={feedback.notice} />}
+      hasReticle
+      hint={scanToPlaceText.hint}
+      notice={feedback.notice}
     >
       <View style={styles.summary}>
         <View style={styles.summaryText}>
