@@ -19,7 +19,7 @@ export const listEntryText = {
   title: 'Type a list',
   list: 'Items, one per line',
   placeholder: 'Toaster\n3 x wine glass\nCutting board',
-  hint: 'Type, paste or dictate. Start a line with “3 x” to set the quantity.',
+  hint: 'Type, paste or dictate. Start a line with “3\u00a0x” to set the quantity.',
   required: 'Type at least one item.',
   lineProblem: (lineNumber: number, problem: string) => `Line ${lineNumber}: ${problem}`,
   preview: (count: number) => `${formatCount(count, 'item')} to add`,

@@ -2,6 +2,7 @@ import { formatCount } from './counts';
 
 export const searchText = {
   title: 'Search',
+  field: 'Search your inventory',
   placeholder: 'Item, tag or Label ID',
   scanLabel: 'Scan a label',
   scope: 'Where to search',

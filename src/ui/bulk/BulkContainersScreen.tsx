@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { checkLabelId } from '@/core/fieldRules';
 import { suggestNextLabelId } from '@/core/labelIds';
@@ -11,14 +11,15 @@ import { useInventory } from '@/hooks/useInventory';
 import { useRepositories } from '@/hooks/useRepositories';
 import { bulkContainersText } from '@/i18n/bulk';
 import { describeFieldProblem } from '@/i18n/validation';
-import { BottomBar, Button, Screen, showToast, TextField } from '@/ui/components';
-import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
-import { useDiscardGuard } from '@/ui/hooks/useDiscardGuard';
+import { showToast, TextField } from '@/ui/components';
+import { FormScreen } from '@/ui/FormScreen';
 import { routes } from '@/ui/navigation/routes';
 import { LocationField, NoUnitScreen, useLocationChoice } from '@/ui/records';
 import { spacing } from '@/ui/theme';
 
 import { LabelIdRange } from './LabelIdRange';
+
+const MIN_FIELD_WIDTH = 130;
 
 interface FormValues {
   firstLabelId: string;
@@ -45,71 +46,60 @@ export function BulkContainersScreen({ parentId }: { parentId?: string }): React
   const inventory = useInventory();
   const repositories = useRepositories();
   const choice = useLocationChoice('container', parentId);
+  const fieldStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+  };
   const [defaultValues] = useState(() => ({
     firstLabelId: suggestNextLabelId(inventory),
     count: '',
   }));
-  const { control, handleSubmit, formState } = useForm<FormValues>({ defaultValues });
-  const { closeWithoutAsking } = useDiscardGuard(formState.isDirty);
-  const labelIds = listLabelIds(useWatch({ control }));
-
-  const saveAction = useAsyncAction(
-    handleSubmit(async (values) => {
-      if (!choice.destination) return;
-      const drafts = listLabelIds(values).map((labelId) => ({ labelId, qrEnabled: true }));
-      const containers = await repositories.containers.createContainers(
-        choice.destination.id,
-        drafts,
-      );
-      showToast({ message: bulkContainersText.added(containers.length) });
-      await closeWithoutAsking(() => router.replace(routes.labels(containers.map(({ id }) => id))));
-    }),
-  );
-
+  const form = useForm<FormValues>({ defaultValues });
+  const labelIds = listLabelIds(useWatch({ control: form.control }));
   if (!choice.destination) return <NoUnitScreen title={bulkContainersText.title} />;
+  const destinationId = choice.destination.id;
+
+  async function createContainers(values: FormValues): Promise<Href> {
+    const drafts = listLabelIds(values).map((labelId) => ({ labelId, qrEnabled: true }));
+    const containers = await repositories.containers.createContainers(destinationId, drafts);
+    showToast({ message: bulkContainersText.added(containers.length) });
+    return routes.labels(containers.map(({ id }) => id));
+  }
 
   return (
-    <Screen
-      header="cancel"
+    <FormScreen
       title={bulkContainersText.title}
-      footer={
-        <BottomBar>
-          <Button
-            label={bulkContainersText.add(labelIds.length)}
-            isLoading={saveAction.isRunning}
-            onPress={saveAction.run}
-          />
-        </BottomBar>
-      }
+      form={form}
+      saveLabel={bulkContainersText.add(labelIds.length)}
+      onSave={createContainers}
     >
       <View style={styles.fields}>
         <TextField
-          control={control}
+          control={form.control}
           name="firstLabelId"
           rules={{ validate: validateFirstLabelId }}
           label={bulkContainersText.firstLabelId}
           autoCapitalize="characters"
           autoCorrect={false}
-          style={styles.field}
+          style={fieldStyle}
         />
         <TextField
-          control={control}
+          control={form.control}
           name="count"
           rules={{ validate: validateCount }}
           label={bulkContainersText.count}
           autoFocus
           inputMode="numeric"
-          onSubmitEditing={() => saveAction.run()}
-          style={styles.field}
+          style={fieldStyle}
         />
       </View>
       <LabelIdRange labelIds={labelIds} />
       <LocationField choice={choice} />
-    </Screen>
+    </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

@@ -7,19 +7,8 @@ import { useRepositories } from '@/hooks/useRepositories';
 import { listEntryText } from '@/i18n/bulk';
 import { getDestinationName, recordText } from '@/i18n/records';
 import { describeFieldProblem } from '@/i18n/validation';
-import {
-  AppText,
-  BottomBar,
-  Button,
-  ListRow,
-  RowGroup,
-  Screen,
-  SectionHeading,
-  showToast,
-  TextField,
-} from '@/ui/components';
-import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
-import { useDiscardGuard } from '@/ui/hooks/useDiscardGuard';
+import { AppText, ListRow, RowGroup, SectionHeading, showToast, TextField } from '@/ui/components';
+import { FormScreen } from '@/ui/FormScreen';
 import { LocationField, NoUnitScreen, useLocationChoice } from '@/ui/records';
 
 const MAX_PREVIEW_ROW_COUNT = 30;
@@ -36,40 +25,26 @@ function validateList(text: string): string | undefined {
 export function ListEntryScreen({ parentId }: { parentId?: string }): ReactElement {
   const { items } = useRepositories();
   const choice = useLocationChoice('item', parentId);
-  const { control, handleSubmit } = useForm({ defaultValues: { text: '' } });
-  const lines = parseItemList(useWatch({ control, name: 'text' }));
-  const { closeWithoutAsking } = useDiscardGuard(lines.length > 0);
-  const { destination } = choice;
+  const form = useForm({ defaultValues: { text: '' } });
+  const lines = parseItemList(useWatch({ control: form.control, name: 'text' }));
+  if (!choice.destination) return <NoUnitScreen title={listEntryText.title} />;
+  const { id: destinationId, location } = choice.destination;
 
-  const saveAction = useAsyncAction(
-    handleSubmit(async ({ text }) => {
-      if (!destination) return;
-      const drafts = parseItemList(text).map(({ name, quantity }) => ({ name, quantity }));
-      await items.createItems(destination.id, drafts);
-      const destinationName = getDestinationName(destination.location);
-      showToast({ message: listEntryText.added(drafts.length, destinationName) });
-      await closeWithoutAsking();
-    }),
-  );
-
-  if (!destination) return <NoUnitScreen title={listEntryText.title} />;
+  async function createItems({ text }: { text: string }): Promise<void> {
+    const drafts = parseItemList(text).map(({ name, quantity }) => ({ name, quantity }));
+    await items.createItems(destinationId, drafts);
+    showToast({ message: listEntryText.added(drafts.length, getDestinationName(location)) });
+  }
 
   return (
-    <Screen
-      header="cancel"
+    <FormScreen
       title={listEntryText.title}
-      footer={
-        <BottomBar>
-          <Button
-            label={listEntryText.add(lines.length)}
-            isLoading={saveAction.isRunning}
-            onPress={saveAction.run}
-          />
-        </BottomBar>
-      }
+      form={form}
+      saveLabel={listEntryText.add(lines.length)}
+      onSave={createItems}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="text"
         rules={{ validate: validateList }}
         label={listEntryText.list}
@@ -80,7 +55,7 @@ export function ListEntryScreen({ parentId }: { parentId?: string }): ReactEleme
       />
       <LocationField choice={choice} />
       {lines.length > 0 && <ListPreview lines={lines} />}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -45,7 +45,7 @@ export function SearchScreen({ unitId }: SearchScreenProps): ReactElement {
     >
       <View style={[styles.controls, isTab && styles.controlsWithoutHeader]}>
         <SearchField
-          label={searchText.title}
+          label={searchText.field}
           placeholder={searchText.placeholder}
           autoFocus={!isTab}
           value={query}
