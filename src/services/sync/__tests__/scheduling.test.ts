@@ -4,8 +4,10 @@ import { getBackoffDelayMs } from '../backoff';
 import { POLL_INTERVAL_MS, SAVE_DELAY_MS } from '../engine/syncScheduler';
 import { createScenario } from './syncScenario';
 
+let stopServices;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
+  stopServices?.();
   jest.useRealTimers();
   jest.restoreAllMocks();
 });
@@ -15,10 +17,10 @@ async function startPhone() {
   const deviceEvents = createEmitter();
   const scenario = await createScenario('premium', { triggers: [deviceEvents.subscribe] });
   const connectSpy = jest.spyOn(scenario.phone.api, 'connectToUpdates').mockReturnValue(() => {});
-  const stop = scenario.phone.services.start();
+  stopServices = scenario.phone.services.start();
   await jest.advanceTimersByTimeAsync(0);
   const pullSpy = jest.spyOn(scenario.phone.api, 'pullChanges');
-  return { ...scenario, deviceEvents, connectSpy, pullSpy, stop };
+  return { ...scenario, deviceEvents, connectSpy, pullSpy };
 }
 
 test('a save is counted at once and sent after a short delay', async () => {
@@ -79,7 +81,7 @@ test('a device event reopens the WebSocket without waiting for the backoff', asy
 test('a share_revoked response starts a sync that removes the unit', async () => {
   const { unit, addMember } = await createScenario();
   const { member, revokeShare } = await addMember('view');
-  member.services.start();
+  stopServices = member.services.start();
   await jest.advanceTimersByTimeAsync(0);
   await revokeShare();
 
@@ -114,9 +116,9 @@ test('the backoff delay has jitter and an upper limit', () => {
 });
 
 test('nothing is sent after the services stop', async () => {
-  const { phone, item, deviceEvents, pullSpy, stop } = await startPhone();
+  const { phone, item, deviceEvents, pullSpy } = await startPhone();
 
-  stop();
+  stopServices();
   await phone.editItem(item.id, { notes: 'edited' });
   deviceEvents.emit();
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
