@@ -30,7 +30,6 @@ func TestEveryKindOfChangeForEveryRole(t *testing.T) {
 
 	for _, test := range tests {
 		t.Run(string(test.role), func(t *testing.T) {
-			t.Parallel()
 			s := addScenario(t, fixture)
 			second, deletedUnit := s.phone.CreateBranch(), s.addUnit()
 			device := s.phone.CreateDeviceWithRole(test.role, s.Unit, second.Unit, deletedUnit)

@@ -185,7 +185,6 @@ func TestUploadAndDownloadForEveryRole(t *testing.T) {
 		inventorytest.RoleNonMember:            {apperror.NotFound, apperror.NotFound},
 	} {
 		t.Run(string(role), func(t *testing.T) {
-			t.Parallel()
 			s := addScenario(t, fixture)
 			device := s.owner.CreateDeviceWithRole(role, s.Unit)
 
