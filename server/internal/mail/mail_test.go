@@ -1,7 +1,9 @@
 package mail_test
 
 import (
+	"context"
 	"fmt"
+	"net"
 	"strings"
 	"testing"
 
@@ -88,6 +90,33 @@ func TestSenderDeliversParallelMessages(t *testing.T) {
 
 	require.NoError(t, deliveries.Wait())
 	assert.Len(t, server.ListMessages(recipient), 10)
+}
+
+func TestDisconnectAfterDeliveryIsNotAnError(t *testing.T) {
+	server := mailtest.StartServer(t)
+	server.DisconnectAfterMessage()
+
+	err := newSender(t, server.Config()).Send(t.Context(), mail.Message{To: recipient, Subject: "Hi", Body: "Hi"})
+
+	require.NoError(t, err)
+	assert.Len(t, server.ListMessages(recipient), 1)
+}
+
+func TestCancellationEndsWaitForUnresponsiveServer(t *testing.T) {
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	require.NoError(t, err)
+	defer listener.Close()
+	sender := newSender(t, config.SMTP{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, Security: "none", From: recipient})
+	ctx, cancel := context.WithCancel(t.Context())
+	var delivery errgroup.Group
+	delivery.Go(func() error { return sender.Send(ctx, mail.Message{To: recipient, Subject: "Hi", Body: "Hi"}) })
+	conn, err := listener.Accept()
+	require.NoError(t, err)
+	defer conn.Close()
+
+	cancel()
+
+	assert.ErrorIs(t, delivery.Wait(), context.Canceled)
 }
 
 func TestNewSenderNamesInvalidSetting(t *testing.T) {

@@ -52,7 +52,7 @@ func NewSender(cfg config.SMTP) (*Sender, error) {
 	return &Sender{client: client, from: from}, nil
 }
 
-// Send returns once the SMTP server has accepted message.
+// Send returns once the SMTP server has accepted message, and fails after smtpTimeout.
 func (s *Sender) Send(ctx context.Context, message Message) error {
 	msg := gomail.NewMsg()
 	msg.FromMailAddress(s.from)
@@ -61,7 +61,23 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	}
 	msg.Subject(message.Subject)
 	msg.SetBodyString(gomail.TypeTextPlain, message.Body)
-	if err := s.client.DialAndSendWithContext(ctx, msg); err != nil {
+
+	// go-mail applies ctx only to dialing, and restarts its own timeout at each later step.
+	ctx, cancel := context.WithTimeout(ctx, smtpTimeout)
+	defer cancel()
+	result := make(chan error, 1)
+	go func() { result <- s.deliverMessage(ctx, msg) }()
+	select {
+	case err := <-result:
+		return err
+	case <-ctx.Done():
+		return fmt.Errorf("wait for SMTP server: %w", ctx.Err())
+	}
+}
+
+// deliverMessage ignores a failed RSET or QUIT after the delivery, since a retry would send a duplicate.
+func (s *Sender) deliverMessage(ctx context.Context, msg *gomail.Msg) error {
+	if err := s.client.DialAndSendWithContext(ctx, msg); err != nil && !msg.IsDelivered() {
 		return fmt.Errorf("send mail: %w", err)
 	}
 	return nil

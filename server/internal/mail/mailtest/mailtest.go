@@ -29,7 +29,8 @@ type Message struct {
 
 // Server is an SMTP server without TLS or authentication.
 type Server struct {
-	listener *interruptibleListener
+	listener                *interruptibleListener
+	disconnectsAfterMessage atomic.Bool
 
 	mu                  sync.Mutex
 	messagesByRecipient map[string][]Message
@@ -42,7 +43,7 @@ func StartServer(tb testing.TB) *Server {
 	require.NoError(tb, err)
 	server := &Server{listener: &interruptibleListener{Listener: listener}, messagesByRecipient: map[string][]Message{}}
 
-	backend := smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil })
+	backend := smtp.BackendFunc(func(conn *smtp.Conn) (smtp.Session, error) { return &session{server: server, conn: conn.Conn()}, nil })
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- smtp.NewServer(backend).Serve(server.listener) }()
 	tb.Cleanup(func() {
@@ -58,6 +59,9 @@ func (s *Server) Stop() { s.listener.isStopped.Store(true) }
 
 // Resume undoes Stop.
 func (s *Server) Resume() { s.listener.isStopped.Store(false) }
+
+// DisconnectAfterMessage makes the server close a connection as soon as it has accepted a message.
+func (s *Server) DisconnectAfterMessage() { s.disconnectsAfterMessage.Store(true) }
 
 // CountDroppedConnections returns the number of connections that arrived while it was stopped.
 func (s *Server) CountDroppedConnections() int64 { return s.listener.droppedCount.Load() }
@@ -114,12 +118,20 @@ func (l *interruptibleListener) Accept() (net.Conn, error) {
 
 type session struct {
 	server     *Server
+	conn       net.Conn
 	recipients []string
 }
 
 func (*session) Mail(string, *smtp.MailOptions) error { return nil }
 func (*session) Logout() error                        { return nil }
-func (s *session) Reset()                             { s.recipients = nil }
+
+// Reset is called after the reply to each message.
+func (s *session) Reset() {
+	if len(s.recipients) > 0 && s.server.disconnectsAfterMessage.Load() {
+		s.conn.Close()
+	}
+	s.recipients = nil
+}
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.recipients = append(s.recipients, recipient)
