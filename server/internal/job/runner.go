@@ -38,14 +38,13 @@ func (r *Runner) Run(ctx context.Context) error {
 	handlers.HandleFunc(purgeTaskType, func(ctx context.Context, _ *asynq.Task) error { return r.RunPurges(ctx) })
 
 	server := asynq.NewServerFromRedisClient(r.Redis, asynq.Config{
-		Queues:                   map[string]int{r.Queue: 1},
-		Concurrency:              workerCount,
-		RetryDelayFunc:           computeRetryDelay,
-		TaskCheckInterval:        queuePollInterval,
-		DelayedTaskCheckInterval: queuePollInterval,
-		ErrorHandler:             asynq.ErrorHandlerFunc(r.logFailure),
-		Logger:                   asynqLogger{r.Logger.With("component", "asynq")},
-		LogLevel:                 asynq.WarnLevel,
+		Queues:            map[string]int{r.Queue: 1},
+		Concurrency:       workerCount,
+		RetryDelayFunc:    computeRetryDelay,
+		TaskCheckInterval: queuePollInterval,
+		ErrorHandler:      asynq.ErrorHandlerFunc(r.logFailure),
+		Logger:            asynqLogger{r.Logger.With("component", "asynq")},
+		LogLevel:          asynq.WarnLevel,
 	})
 	if err := server.Start(handlers); err != nil {
 		return fmt.Errorf("start job server: %w", err)
