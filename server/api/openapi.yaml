@@ -2,7 +2,10 @@ openapi: 3.0.3
 info:
   title: Stowmap API
   version: 1.0.0
-  description: Accounts, sync, photos, sharing and history for the Stowmap app.
+  description: >-
+    Accounts, sync, photos, sharing and history for the Stowmap app. Besides the error codes that it
+    lists, an operation can return `invalid_request`, `request_too_large`, `internal` and, if it needs
+    an access token, `unauthorized`.
 security:
   - bearerAuth: []
 
@@ -18,6 +21,7 @@ paths:
     get:
       operationId: checkReadiness
       summary: Report whether PostgreSQL is reachable. Redis and SMTP do not affect readiness.
+      description: 'Error codes: `database_unavailable`.'
       security: []
       responses:
         '204': { description: The instance is ready. }
@@ -81,6 +85,7 @@ paths:
                   providers:
                     type: array
                     items: { $ref: '#/components/schemas/IdentityProvider' }
+        default: { $ref: '#/components/responses/Error' }
   /auth/identity:
     post:
       operationId: verifyIdentity
@@ -164,8 +169,10 @@ paths:
           application/json:
             schema:
               type: object
+              required: [historyEnabled]
               properties:
-                historyEnabled: { type: boolean }
+                # The pointer lets the handler distinguish a missing value from false.
+                historyEnabled: { type: boolean, x-go-type: '*bool' }
       responses:
         '200':
           description: The updated account.
@@ -239,6 +246,7 @@ paths:
           x-go-type-skip-optional-pointer: true
         - name: limit
           in: query
+          description: The most records and removals in the page, 2000 if absent. Long notes end a page earlier.
           schema: { type: integer, minimum: 1, maximum: 2000 }
         - name: databaseEpoch
           in: query
@@ -257,7 +265,8 @@ paths:
       summary: Open a WebSocket that announces changes.
       description: >-
         The client offers the subprotocols `stowmap` and its access token, in that order. Each message
-        is an `UpdateMessage`. The server closes the socket when the access token expires.
+        is an `UpdateMessage`. The server closes the socket when the access token expires. Error codes:
+        `rate_limited`.
       responses:
         '101':
           description: The connection is a WebSocket.
@@ -291,7 +300,7 @@ paths:
     get:
       operationId: downloadPhoto
       summary: Read a photo or its thumbnail.
-      description: 'Error codes: `share_revoked`, `not_found`.'
+      description: 'Error codes: `share_revoked`, `not_found`, `storage_unavailable`.'
       parameters:
         - name: size
           in: query
@@ -346,6 +355,7 @@ paths:
     delete:
       operationId: leaveUnit
       summary: End the caller's own membership.
+      description: 'Error codes: `share_revoked`, `not_found`.'
       responses:
         '204': { description: The caller is no longer a member. }
         default: { $ref: '#/components/responses/Error' }
@@ -359,6 +369,7 @@ paths:
     patch:
       operationId: updateShare
       summary: Change a share's access. Owner only.
+      description: 'Error codes: `forbidden`, `share_revoked`, `not_found`.'
       requestBody:
         required: true
         content:
@@ -377,7 +388,8 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: revokeShare
-      summary: Remove a member or withdraw an invitation. Owner only.
+      summary: Remove a member or withdraw an invitation. Owner only. Idempotent.
+      description: 'Error codes: `forbidden`, `share_revoked`, `not_found`.'
       responses:
         '204': { description: The share is revoked. }
         default: { $ref: '#/components/responses/Error' }
@@ -404,6 +416,7 @@ paths:
     post:
       operationId: acceptInvitation
       summary: Become a member of the invitation's unit. Idempotent.
+      description: 'Error codes: `not_found`.'
       responses:
         '204': { description: The share is active. }
         default: { $ref: '#/components/responses/Error' }
@@ -412,7 +425,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: declineInvitation
-      summary: Decline an invitation.
+      summary: Decline an invitation. Idempotent.
+      description: 'Error codes: `not_found`.'
       responses:
         '204': { description: The share is revoked. }
         default: { $ref: '#/components/responses/Error' }
@@ -436,6 +450,7 @@ paths:
           x-go-type-skip-optional-pointer: true
         - name: limit
           in: query
+          description: The most entries in the page, 50 if absent.
           schema: { type: integer, minimum: 1, maximum: 200 }
       responses:
         '200':
@@ -633,7 +648,7 @@ components:
           properties:
             type: { type: string, enum: [photo] }
             parentId: { type: string, format: uuid }
-            bytes: { type: integer, maximum: 10000000 }
+            bytes: { type: integer, minimum: 1, maximum: 10000000 }
             uploaded: { type: boolean, description: Set by the server once it holds the file. }
     InventoryRecord:
       x-go-type: json.RawMessage

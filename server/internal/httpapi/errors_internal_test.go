@@ -1,27 +1,22 @@
 package httpapi
 
 import (
-	"maps"
-	"os"
-	"slices"
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"go.yaml.in/yaml/v3"
 
-	"stowmap/server/internal/apperror"
+	"stowmap/server/api"
 )
 
 func TestEveryErrorCodeOfContractHasStatus(t *testing.T) {
-	document, err := os.ReadFile("../../api/openapi.yaml")
+	contract, err := openapi3.NewLoader().LoadFromData(api.Contract)
 	require.NoError(t, err)
-	var contract struct {
-		Components struct {
-			Schemas map[string]struct{ Enum []apperror.Code }
-		}
+	var mappedCodes []string
+	for code := range statusByCode {
+		mappedCodes = append(mappedCodes, string(code))
 	}
-	require.NoError(t, yaml.Unmarshal(document, &contract))
 
-	assert.ElementsMatch(t, contract.Components.Schemas["ErrorCode"].Enum, slices.Collect(maps.Keys(statusByCode)))
+	assert.ElementsMatch(t, contract.Components.Schemas["ErrorCode"].Value.Enum, mappedCodes)
 }

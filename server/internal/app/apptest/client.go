@@ -56,11 +56,12 @@ func (c *Client) SignInByMail(tb testing.TB, smtp *mailtest.Server, email string
 	c.UserID, c.Email, c.AccessToken, c.RefreshToken = session.User.ID, email, session.AccessToken, session.RefreshToken
 }
 
-// Call sends a request and fails the test if no response arrives.
+// Call sends a request and fails the test unless a response arrives that matches api/openapi.yaml.
 func (c *Client) Call(tb testing.TB, method, path string, body any) Response {
 	tb.Helper()
 	response, err := c.Send(tb.Context(), method, path, body)
 	require.NoError(tb, err)
+	requireResponseMatchesContract(tb, method, path, response)
 	return response
 }
 

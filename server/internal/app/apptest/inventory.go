@@ -26,11 +26,12 @@ const sampleTimestamp = "2026-01-01T00:00:00.000Z"
 
 // Change is one change of a push, in wire format.
 type Change struct {
-	RecordType    string            `json:"recordType"`
-	RecordID      string            `json:"recordId"`
-	BaseUpdatedAt *string           `json:"baseUpdatedAt"`
-	BaseVersion   int64             `json:"baseVersion"`
-	Fields        map[string]Object `json:"fields"`
+	RecordType      string            `json:"recordType"`
+	RecordID        string            `json:"recordId"`
+	BaseUpdatedAt   *string           `json:"baseUpdatedAt"`
+	BaseVersion     int64             `json:"baseVersion"`
+	Fields          map[string]Object `json:"fields"`
+	DiscardedValues Object            `json:"discardedValues,omitempty"`
 }
 
 // PushResult is the answer to one Change.

@@ -35,17 +35,24 @@ type Server struct {
 // Option changes a Server's settings or dependencies before it starts.
 type Option func(*config.Config, *app.Dependencies)
 
-// StartServer returns a listening Server that stops when the test ends.
+// StartServer returns a listening Server on an empty database. It stops when the test ends.
 func StartServer(tb testing.TB, options ...Option) *Server {
+	tb.Helper()
+	return StartServerOnDatabase(tb, databasetest.CreateTemporary(tb), options...)
+}
+
+// StartServerOnDatabase is StartServer for the database at databaseURL, which it migrates.
+func StartServerOnDatabase(tb testing.TB, databaseURL string, options ...Option) *Server {
 	tb.Helper()
 	server := &Server{Clock: clocktest.New(), SMTP: mailtest.StartServer(tb), Log: NewLogBuffer(tb)}
 	server.Config = config.Config{
+		Database:       config.Database{URL: databaseURL},
 		Redis:          redistest.CreateNamespace(tb),
 		SMTP:           server.SMTP.Config(),
 		PhotoDirectory: tb.TempDir(),
 		TokenSecret:    rand.Text() + rand.Text(),
 	}
-	deps := app.NewDependencies(server.Config, databasetest.Open(tb), slog.New(slog.NewTextHandler(server.Log, nil)))
+	deps := app.NewDependencies(server.Config, databasetest.OpenURL(tb, databaseURL), slog.New(slog.NewTextHandler(server.Log, nil)))
 	deps.Clock, deps.AuthClock = server.Clock, server.Clock
 	deps.Limiter = ratelimit.NewDatabaseLimiter(deps.DB, server.Clock)
 	for _, option := range options {

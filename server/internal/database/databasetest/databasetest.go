@@ -38,7 +38,13 @@ var databaseSlots = semaphore.NewWeighted(maxDatabasesPerPackage)
 // Open returns a migrated database that is dropped when the test ends.
 func Open(tb testing.TB) *gorm.DB {
 	tb.Helper()
-	db, err := database.Open(CreateTemporary(tb), MaxConnections)
+	return OpenURL(tb, CreateTemporary(tb))
+}
+
+// OpenURL migrates the database at databaseURL and returns a pool that is closed when the test ends.
+func OpenURL(tb testing.TB, databaseURL string) *gorm.DB {
+	tb.Helper()
+	db, err := database.Open(databaseURL, MaxConnections)
 	require.NoError(tb, err)
 	tb.Cleanup(func() { require.NoError(tb, database.Close(db)) })
 	require.NoError(tb, database.Migrate(tb.Context(), db))
@@ -46,7 +52,8 @@ func Open(tb testing.TB) *gorm.DB {
 }
 
 // CreateTemporary returns the URL of an empty database that is dropped when the test ends. It can
-// wait for another test to end, so a test that has a database must not start parallel subtests.
+// wait for another test to end, so a test that has a database can deadlock if it creates a second
+// one or starts parallel subtests.
 func CreateTemporary(tb testing.TB) string {
 	tb.Helper()
 	require.NoError(tb, databaseSlots.Acquire(tb.Context(), 1))
