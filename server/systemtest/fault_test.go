@@ -5,9 +5,11 @@ package systemtest
 import (
 	"net/http"
 	"os"
+	"path/filepath"
 	"syscall"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -163,6 +165,17 @@ func TestUploadIsRefusedWhilePhotoDirectoryIsUnwritable(t *testing.T) {
 	require.NoError(t, os.Chmod(s.photoDirectory, 0o777))
 	owner.Call(t, http.MethodPut, photoPath, upload.Body).RequireStatus(t, http.StatusNoContent)
 	assert.Equal(t, upload.File, owner.Call(t, http.MethodGet, photoPath, nil).Body)
+}
+
+func TestLargeUploadReportsMissingTemporaryDirectory(t *testing.T) {
+	t.Parallel()
+	s := startStack(t)
+	s.temporaryDirectory = filepath.Join(s.directory, "missing")
+	owner := s.signIn(t, s.startInstance(t), ownerEmail)
+
+	response := owner.Call(t, http.MethodPut, "/photos/"+uuid.NewString(), apptest.BuildUpload(t, 1536).Body)
+
+	assert.Equal(t, apperror.StorageUnavailable, response.ErrorCode())
 }
 
 func TestEditThroughOneInstanceReachesDeviceOnAnother(t *testing.T) {

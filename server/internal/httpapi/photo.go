@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io/fs"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -21,6 +22,9 @@ func (s *server) uploadPhoto(c *gin.Context) (err error) {
 		return apperror.Wrap(err, apperror.InvalidRequest, "path parameter id must be a UUID")
 	}
 	header, err := c.FormFile("file")
+	if errors.As(err, new(*fs.PathError)) {
+		return apperror.Wrap(err, apperror.StorageUnavailable, "temporary storage is unavailable")
+	}
 	if err != nil {
 		return apperror.Wrap(err, apperror.InvalidRequest, "body must be a multipart form with the field file")
 	}

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
 )
@@ -11,5 +12,7 @@ func (s *server) subscribeToUpdates(c *gin.Context) error {
 	caller := mustGetCaller(c)
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), caller.RemainingLifetime)
 	defer cancel()
+	// The handshake bypasses Gin, which would report 200 to the log.
+	c.Status(http.StatusSwitchingProtocols)
 	return s.Hub.ServeSocket(ctx, c.Writer, c.Request, caller.UserID)
 }
