@@ -8,7 +8,7 @@ import { useInventory } from '@/hooks/useInventory';
 import { usePhotoStore } from '@/hooks/usePhotoStore';
 import { useRepositories } from '@/hooks/useRepositories';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useSyncServices } from '@/hooks/useSyncServices';
 import { describeExportError, exportText } from '@/i18n/export';
 import { getDisplayName, recordText } from '@/i18n/records';
 import {
@@ -41,7 +41,7 @@ export function useExport(): ExportTask {
   const { access } = useRepositories();
   const photoStore = usePhotoStore();
   const { fileStore, shareSheet, dialogs } = useServices();
-  const photoSync = useSession().accountServices?.sync.photos;
+  const photoSync = useSyncServices()?.photos;
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function exportCsv({ path, unitIds, reportProgress }: ExportRequest): Promise<void> {
