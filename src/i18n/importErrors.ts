@@ -2,6 +2,7 @@ import { BackupError, type BackupErrorCode } from '@/core/backup/backupError';
 import { MAX_MANIFEST_BYTES } from '@/core/backup/manifest';
 import { CsvError, type CsvProblem } from '@/core/csv/csvError';
 import type { RejectionReason } from '@/core/csv/rowReader';
+import { MAX_COLUMN_COUNT } from '@/core/csv/rows';
 import { CodedError } from '@/core/errors';
 import { LIMITS } from '@/core/limits';
 import { BYTES_PER_MEGABYTE } from '@/core/plans';
@@ -44,6 +45,8 @@ export function describeCsvProblem(problem: CsvProblem): string {
       return `This file is larger than ${CSV_SIZE_LIMIT}. ${SPLIT_FILE}`;
     case 'too_many_rows':
       return `This file has more than ${formatCount(LIMITS.csvRowCount, 'row')}. ${SPLIT_FILE}`;
+    case 'too_many_columns':
+      return `This file has more than ${formatCount(MAX_COLUMN_COUNT, 'column')}. Remove the ones that you don’t need and choose the file again.`;
     case 'workbook':
       return 'This looks like an Excel or Numbers workbook, or a ZIP file. Open your spreadsheet, save or export it as CSV, and choose that file.';
     case 'not_text':

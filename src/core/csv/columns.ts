@@ -1,5 +1,11 @@
 import { readCell } from './cellFormats';
-import { HEADER_PATTERNS, IMPORT_FIELDS, normalizeHeader, type ImportField } from './headers';
+import {
+  HEADER_PATTERNS,
+  IMPORT_FIELDS,
+  normalizeHeader,
+  POSSIBLE_QUANTITY_PATTERN,
+  type ImportField,
+} from './headers';
 import { parseQuantityCell } from './quantity';
 import { isStowmapExport } from './sourceFormats';
 import type { CsvTable } from './table';
@@ -8,6 +14,8 @@ export interface CsvColumn {
   index: number;
   /** Empty when the column has no header. */
   header: string;
+  /** The normalized header. */
+  headerKey: string;
   /** The column's first values that are not blank. */
   samples: string[];
   field: ImportField | undefined;
@@ -22,8 +30,6 @@ export interface ColumnMatching {
 const SAMPLE_COUNT = 20;
 /** Fields that combine several columns. Any other field reads one column. */
 const COMBINING_FIELDS: readonly ImportField[] = ['location', 'tags', 'notes'];
-/** Headers that name the quantity only above whole numbers. */
-const POSSIBLE_QUANTITY_HEADER = /^(?:amount|amt|pieces|pcs|units|(?:in|current)?stock|onhand)$/;
 const UNIT_OF_MEASURE =
   /^(?:pc|pce|piece|ea|each|unit|item|count|ct|stk|stück|pk|pkg|pack|packet|package|box|boxe|bag|bottle|can|jar|tin|case|carton|roll|set|pair|dozen|sheet|tube|g|gram|kg|lb|pound|oz|ounce|ml|l|liter|litre|gal|gallon|m|cm|meter|metre|ft|feet|yard)s?\.?$/i;
 const IDENTIFIER = /^#?\d+\.?$/;
@@ -39,7 +45,9 @@ function listColumns({ header, rows }: CsvTable): CsvColumn[] {
       if (text !== '') samples.push(text);
       if (samples.length === SAMPLE_COUNT) break;
     }
-    return { index, header: readCell(header?.cells[index]), samples, field: undefined };
+    const headerText = readCell(header?.cells[index]);
+    const headerKey = normalizeHeader(headerText);
+    return { index, header: headerText, headerKey, samples, field: undefined };
   });
   return columns.filter((column) => column.header !== '' || column.samples.length > 0);
 }
@@ -50,21 +58,18 @@ function hasPlausibleValues(field: ImportField, { samples }: CsvColumn): boolean
   return samples.length > 0;
 }
 
-function isUnitOfMeasureColumn({ header, samples }: CsvColumn): boolean {
-  return normalizeHeader(header) === 'unit' && samples.some((text) => UNIT_OF_MEASURE.test(text));
+function isUnitOfMeasureColumn({ headerKey, samples }: CsvColumn): boolean {
+  return headerKey === 'unit' && samples.some((text) => UNIT_OF_MEASURE.test(text));
 }
 
-function isImplicitQuantityColumn({ header, samples }: CsvColumn): boolean {
+function isImplicitQuantityColumn({ headerKey, samples }: CsvColumn): boolean {
   const wholeNumbers = samples.filter((text) => typeof parseQuantityCell(text) === 'number');
-  return (
-    POSSIBLE_QUANTITY_HEADER.test(normalizeHeader(header)) &&
-    wholeNumbers.length > samples.length / 2
-  );
+  return POSSIBLE_QUANTITY_PATTERN.test(headerKey) && wholeNumbers.length > samples.length / 2;
 }
 
 function findFieldColumns(field: ImportField, columns: readonly CsvColumn[]): CsvColumn[] {
   const matchesByKind = HEADER_PATTERNS[field]
-    .map((pattern) => columns.filter((column) => pattern.test(normalizeHeader(column.header))))
+    .map((pattern) => columns.filter((column) => pattern.test(column.headerKey)))
     .filter((matches) => matches.length > 0);
   if (field === 'quantity') matchesByKind.push(columns.filter(isImplicitQuantityColumn));
 

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import chardet from 'chardet';
 
 import { LIMITS } from '../limits';
@@ -28,18 +28,22 @@ function sliceEncodingSample(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(start, start + 2 * SAMPLE_BLOCK_LENGTH);
 }
 
-/** Decodes UTF-8, UTF-16 or Windows-1252, and refuses files that are not text. */
+/** chardet confuses the Latin code pages in a short list, so they all count as Windows-1252. */
+function detectEncoding(bytes: Uint8Array): string {
+  const names = chardet.analyse(sliceEncodingSample(bytes)).map(({ name }) => name);
+  const codePage = names[0] === 'windows-1251' ? names[0] : 'windows-1252';
+  return names.find((name) => UNICODE_ENCODINGS.includes(name)) ?? codePage;
+}
+
+/** Decodes UTF-8, UTF-16, Windows-1252 or Windows-1251, and refuses files that are not text. */
 export function decodeCsv(bytes: Uint8Array): string {
   assertCsvSize(bytes.length);
   if (WORKBOOK_SIGNATURES.some((prefix) => prefix.every((byte, index) => bytes[index] === byte))) {
     throw new CsvError({ code: 'workbook' });
   }
 
-  const match = chardet
-    .analyse(sliceEncodingSample(bytes))
-    .find(({ name }) => UNICODE_ENCODINGS.includes(name));
-  const text = legacyHookDecode(bytes, match?.name ?? 'windows-1252');
+  const text = legacyHookDecode(bytes, getBOMEncoding(bytes) ?? detectEncoding(bytes));
   if (BINARY_FILE_START.test(text)) throw new CsvError({ code: 'not_text' });
   // Database exports pad text with NUL, which is invisible and which no record may hold.
-  return text.replaceAll('\0', '');
+  return text.includes('\0') ? text.replaceAll('\0', '') : text;
 }

@@ -53,5 +53,6 @@ export async function buildCsvExport(
       ]),
     );
   });
+  await reportProgress(1);
   return utf8fromStringLoose(text);
 }

@@ -1,4 +1,5 @@
 import { foldText } from '../textFolding';
+import { HEADER_TRANSLATIONS, type HeaderTranslation } from './headerTranslations';
 
 export const IMPORT_FIELDS = [
   'name',
@@ -19,9 +20,31 @@ const ITEM = '(?:item|product|asset|entry|article|object|thing|part|tool|equipme
 const CONTAINER = '(?:(?:storage|moving) )?(?:box|container|bin|tote|carton|crate|tub)';
 const QUANTITY = '(?:quantity|quantities|qty|qnty|count)';
 const PRICE = '(?:value|price|cost|worth|valuation)';
+const CURRENCY = '(?:(?:in )?(?:usd|eur|euros?|gbp|cad|aud|chf))?';
+
+/**
+ * Drops case, accents, spacing, punctuation, Homebox's prefix and remarks such as "(USD)". It keeps
+ * delimiters, so that a line split by the wrong delimiter matches nothing.
+ */
+export function normalizeHeader(header: string): string {
+  return foldText(header.trim())
+    .replace(/^hb\.|\([^()]*\)/g, '')
+    .replaceAll('#', 'number')
+    .replace(/[^a-zа-я0-9,;|\t]/g, '');
+}
+
+/** Returns the pattern source that matches `meaning` in each language other than English. */
+function joinTranslations(meaning: keyof HeaderTranslation): string {
+  const headerLists = Object.values(HEADER_TRANSLATIONS).map((translation) => translation[meaning]);
+  return normalizeHeader(headerLists.join(',')).replaceAll(',', '|');
+}
+
+function compilePattern(source: string): RegExp {
+  return new RegExp(`^(?:${source.replaceAll(' ', '')})$`);
+}
 
 function compilePatterns(...sources: string[]): RegExp[] {
-  return sources.map((source) => new RegExp(`^(?:${source.replaceAll(' ', '')})$`));
+  return sources.map(compilePattern);
 }
 
 /**
@@ -31,14 +54,14 @@ function compilePatterns(...sources: string[]): RegExp[] {
 export const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {
   name: compilePatterns(
     `(?:${ITEM}|accessory|component|consumable) (?:name|title)|name of (?:the )?${ITEM}`,
-    'names?|nom|nombre|nome|naam|bezeichnung',
-    `${ITEM}|title|what|artikel|gegenstand|objet|articulo`,
+    `names?|${joinTranslations('name')}`,
+    `${ITEM}|title|what|${joinTranslations('item')}`,
     `(?:${CONTAINER} )?contents?|${ITEM} (?:name )?(?:or |and )?desc(?:ription)?|description of ${ITEM}`,
-    'desc(?:ription)?',
+    `desc(?:ription)?|${joinTranslations('description')}`,
     '(?:asset )?model(?: name)?',
   ),
   quantity: compilePatterns(
-    `(?:${ITEM} )?${QUANTITY}|anzahl|menge|quantite|cantidad|quantidade|quantita|aantal`,
+    `(?:${ITEM} )?${QUANTITY}|${joinTranslations('quantity')}`,
     `(?:total|current|stock|on hand) ${QUANTITY}|${QUANTITY} (?:on hand|in stock|owned|total)`,
     `(?:number|no) of (?:${ITEM}|pieces|units)|how many|available ${QUANTITY}|${QUANTITY} available`,
   ),
@@ -49,44 +72,38 @@ export const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {
   area: compilePatterns(
     '(?:storage )?area(?: name)?',
     '(?:room|zone|section)(?: name)?|room (?:or )?(?:area|location)|(?:area|location) (?:or )?room',
-    'destination(?: room)?|raum|zimmer|bereich|habitacion',
+    `destination(?: room)?|${joinTranslations('room')}`,
   ),
   container: compilePatterns(
     `${CONTAINER} (?:label|id|number|no|nr|num|code)(?: id)?|label id`,
-    `${CONTAINER}(?: name| (?:or )?${CONTAINER})?|karton|kiste|boite|caja`,
+    `${CONTAINER}(?: name| (?:or )?${CONTAINER})?|${joinTranslations('container')}`,
     'kit',
   ),
   location: compilePatterns(
-    `(?:(?:storage|current|${ITEM}) )?location(?: name| path)?|where(?: is it| stored| kept)?`,
+    `(?:(?:storage|current|physical|shelf|${CONTAINER}|${ITEM}) )?location(?: name| path)?|where(?: is it| stored| kept)?`,
     '(?:primary |main )?folder|sub folder(?: level)?\\d*',
-    'stored (?:in|at)|storage|place|default location|(?:stand|lager)?ort|emplacement|ubicacion',
-    'shelf|rack',
+    `stored (?:in|at)|storage|place|default location|${joinTranslations('location')}`,
+    `shelf|rack|${joinTranslations('shelf')}`,
   ),
   tags: compilePatterns(
-    `tags?|labels|keywords?|(?:item|product) tags|(?:${ITEM} |sub )?(?:category|categories)(?: name)?|[ck]ategori[ea]`,
+    `tags?|labels|keywords?|(?:item|product) tags|(?:${ITEM} |sub )?(?:category|categories)(?: name)?|${joinTranslations('category')}`,
   ),
   notes: compilePatterns(
-    `(?:${ITEM} |additional )?(?:notes?|comments?|remarks?|details|desc(?:ription)?|memo)|notiz(?:en)?|beschreibung|bemerkung(?:en)?|notas`,
+    `(?:${ITEM} |additional )?(?:notes?|comments?|remarks?|details|desc(?:ription)?|memo)|${joinTranslations('notes')}|${joinTranslations('description')}`,
   ),
   value: compilePatterns(
-    `unit ${PRICE}|${PRICE} (?:each|per (?:${ITEM}|piece|unit))`,
-    `(?:estimated|est|approx|current|replacement|insured) ${PRICE}`,
+    `unit ${PRICE}|${PRICE} (?:each|per (?:${ITEM}|piece|unit))|${joinTranslations('unitPrice')}`,
+    `(?:estimated|est|approx|current|replacement|insured) ${PRICE} ${CURRENCY}`,
     // Sortly's "Price" is per piece and its "Value" is the row's total.
-    `(?:purchase |${ITEM} )?price|preis|prix|precio`,
-    `(?:purchase |original |${ITEM} )?${PRICE}|wert|valeur|valor`,
+    `(?:(?:purchase |${ITEM} )?price|${joinTranslations('price')}) ${CURRENCY}`,
+    `(?:(?:purchase |original |${ITEM} )?${PRICE}|${joinTranslations('value')}) ${CURRENCY}`,
   ),
 };
 
-/**
- * Drops case, accents, spacing, punctuation, Homebox's prefix and remarks such as "(USD)". It keeps
- * delimiters, so that a line split by the wrong delimiter matches nothing.
- */
-export function normalizeHeader(header: string): string {
-  return foldText(header.trim())
-    .replace(/^hb\.|\([^()]*\)/g, '')
-    .replaceAll('#', 'number')
-    .replace(/[^a-z0-9,;|\t]/g, '');
-}
+/** Normalized headers that name the quantity only above whole numbers. */
+export const POSSIBLE_QUANTITY_PATTERN = compilePattern(
+  `amount|amt|pieces|pcs|units|(?:in |current )?stock(?: level)?|on hand|${joinTranslations('stock')}`,
+);
 
 /** Returns the field that `header` names when it is read without the other columns. */
 export function recognizeHeader(header: string): ImportField | undefined {

@@ -14,15 +14,15 @@ type ParsedChunk = Papa.ParseResult<string[]>;
 /** Several times the length of a row whose fields are all at their limits. */
 const CHUNK_LENGTH = 256 * 1024;
 
-function hasText(cell: string): boolean {
-  return cell.trim() !== '';
+/** Bounds the work of column matching. Spreadsheets can pad a row with thousands of blank cells. */
+export const MAX_COLUMN_COUNT = 500;
+
+function hasText(text: string): boolean {
+  return text.trim() !== '';
 }
 
-function countLineBreaks(cells: readonly string[]): number {
-  return cells.reduce(
-    (count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count),
-    0,
-  );
+function countLineBreaks(text: string): number {
+  return text.includes('\n') ? text.split('\n').length - 1 : 0;
 }
 
 /** Parses one chunk at a time, and resumes when `handleChunk` resolves. */
@@ -64,12 +64,16 @@ export async function readRows(
     const malformedIndexes = new Set(errors.map((error) => error.row));
 
     data.forEach((cells, index) => {
-      const lineBreakCount = countLineBreaks(cells);
+      const rowText = cells.join('');
+      const lineBreakCount = countLineBreaks(rowText);
       // A stray quote that runs past the end of its line has merged other rows into this one.
       if (lineBreakCount > 0 && malformedIndexes.has(index)) {
         throw new CsvError({ code: 'unclosed_quote', lineNumber });
       }
-      if (cells.some(hasText)) rows.push({ lineNumber, cells });
+      if (cells.length > MAX_COLUMN_COUNT && cells.splice(MAX_COLUMN_COUNT).some(hasText)) {
+        throw new CsvError({ code: 'too_many_columns' });
+      }
+      if (hasText(rowText)) rows.push({ lineNumber, cells });
       lineNumber += lineBreakCount + 1;
     });
 

@@ -21,18 +21,29 @@ const MAX_TITLE_ROW_COUNT = 20;
 const SAMPLE_LENGTH = 8 * 1024;
 const MAX_HEADER_LENGTH = 60;
 const NAME_COLUMN_SCORE = 2;
+const NUMBER = /^\s*\d[\d.,]*\s*$/;
+
+/** Converts CRLF, CR and CRCRLF to LF. On Hermes the pattern is too slow to run on every file. */
+function normalizeLineEndings(fileText: string): string {
+  const text = fileText.replaceAll('\r\n', '\n');
+  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
 
 /** Text that was copied from a chat can be inside a Markdown code fence. Line numbers are kept. */
 function removeCodeFence(text: string): string {
   return text.startsWith('```') ? text.replace(/^```.*|```\s*$/g, '') : text;
 }
 
-/** A header names the item or two other fields. Any other row scores 0. */
+/**
+ * A header names two fields, or names the item and holds no number, which tells it from a row such
+ * as "Hammer, Tools, 2". Any other row scores 0.
+ */
 function scoreHeader(cells: readonly string[]): number {
   const candidates = cells.filter((cell) => cell !== '' && cell.length <= MAX_HEADER_LENGTH);
   const fields = new Set(candidates.map(recognizeHeader));
   fields.delete(undefined);
-  if (fields.has('name')) return fields.size + NAME_COLUMN_SCORE;
+  if (fields.has('name') && !cells.some((cell) => NUMBER.test(cell)))
+    return fields.size + NAME_COLUMN_SCORE;
   return fields.size > 1 ? fields.size : 0;
 }
 
@@ -67,11 +78,12 @@ export async function parseCsv(
   fileText: string,
   reportProgress: ReportProgress = ignoreProgress,
 ): Promise<CsvTable> {
-  const normalizedText = removeCodeFence(fileText.replace(/\r\r\n|\r\n?/g, '\n'));
-  const text = normalizedText.replace(DELIMITER_DECLARATION, '');
+  const normalizedText = removeCodeFence(normalizeLineEndings(fileText));
+  const [declaration = '', declaredDelimiter] = DELIMITER_DECLARATION.exec(normalizedText) ?? [];
+  const text = normalizedText.slice(declaration.length);
   if (!/\S/.test(text)) throw new CsvError({ code: 'empty' });
 
-  const delimiter = DELIMITER_DECLARATION.exec(normalizedText)?.[1] ?? chooseDelimiter(text);
+  const delimiter = declaredDelimiter ?? chooseDelimiter(text);
   const maxRowCount = MAX_TITLE_ROW_COUNT + 1 + LIMITS.csvRowCount;
   const allRows = await readRows(text, { delimiter, maxRowCount }, reportProgress);
   const headerIndex = findBestIndex(

@@ -11,7 +11,7 @@ test.each([
   ['location', ['Location', 'Where', 'Where?', 'Storage Location', 'HB.location']],
   ['tags', ['Tags', 'Category', 'HB.labels', 'Keywords']],
   ['notes', ['Notes', 'Comments', 'Asset Notes']],
-  ['value', ['Value', 'Price ($)', 'Unit Price', 'Estimated Value', 'Purchase Cost']],
+  ['value', ['Value', 'Price ($)', 'Unit Price', 'Estimated Value', 'Purchase Cost', 'price_eur']],
   [undefined, ['Minimum Quantity', 'Min Qty', 'Item Number', 'Item #', 'Asset Tag', 'Total Value']],
   [undefined, ['First Name', 'Model Notes', 'Box Size', 'Unit of Measure', 'HB.sold_price', '']],
 ])('recognizes headers of the field %s', (field, headers) => {
@@ -70,6 +70,21 @@ test.each([
   ],
 ])('matches the columns of a %s export', async (_, text, fields) => {
   expect(await guessFields(text)).toEqual(fields);
+});
+
+test.each([
+  ['Dutch', 'Omschrijving;Aantal;Kamer;Doos;Categorie;Opmerkingen;Waarde'],
+  ['French', 'Désignation;Qté;Pièce;N° carton;Catégorie;Remarques;Prix unitaire'],
+  ['German', 'Gegenstand;Stk.;Raum;Karton-Nr.;Kategorie;Anmerkung;Preis in EUR'],
+  ['Italian', 'Descrizione;Quantità;Stanza;Scatola;Categoria;Note;Prezzo'],
+  ['Polish', 'Nazwa;Ilość;Pokój;Pudełko;Kategoria;Uwagi;Wartość'],
+  ['Portuguese', 'Produto;Qtd;Cômodo;Caixa;Categoria;Observações;Preço'],
+  ['Russian', 'Наименование;Кол-во;Комната;Коробка;Категория;Комментарий;Цена'],
+  ['Spanish', 'Producto;Existencias;Habitación;Caja;Categoría;Descripción;Precio'],
+])('matches the columns of a sheet in %s', async (_, header) => {
+  const fields = await guessFields(`${header}\nLamp;2;Attic;B-1;Light;Old;5`);
+
+  expect(Object.values(fields).join()).toBe('name,quantity,area,container,tags,notes,value');
 });
 
 test('reads a description as the name when no column names the item', async () => {

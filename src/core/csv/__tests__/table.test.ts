@@ -1,6 +1,9 @@
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
+
 import { LIMITS } from '../../limits';
 import { assignField, guessMatching } from '../columns';
 import { buildImportPreview } from '../preview';
+import { MAX_COLUMN_COUNT } from '../rows';
 import { overrideHeader, parseCsv } from '../table';
 import { listRejections, previewCsv, readFirstRow } from './previewHelpers';
 
@@ -37,6 +40,7 @@ test.each(
     'mixed line endings': CLEAN_TEXT.replace('\n', '\r\n'),
     'title rows': `Garage; spring; 2027\nName:,Ana Ruiz\n\n${CLEAN_TEXT}`,
     'blank rows': `\n${CLEAN_TEXT.replace('Éta', ',,,\n  \nÉta')}\n\n`,
+    'padded rows': CLEAN_TEXT.replace('notes', `notes${','.repeat(16_380)}`),
     'short rows': CLEAN_TEXT.replace(',1,,', ''),
     'other header spellings': CLEAN_TEXT.replace('item,quantity', ' ITEM , Quantity '),
     'a code fence': `\`\`\`csv\n${CLEAN_TEXT}\`\`\`\n`,
@@ -52,6 +56,14 @@ test.each([
   const { rows } = await previewCsv(encode(`item\n${'The old lamp\n'.repeat(5000)}Café table`));
 
   expect(rows.at(-1).name).toBe('Café table');
+});
+
+test('reads Cyrillic text in Windows-1251', async () => {
+  const text = 'Наименование;Количество\nСтол письменный;2\n';
+
+  expect((await previewCsv(createSinglebyteEncoder('windows-1251')(text))).rows).toMatchObject([
+    { name: 'Стол письменный', quantity: 2 },
+  ]);
 });
 
 test('counts sep lines, titles, blank rows and quoted line breaks in line numbers', async () => {
@@ -86,10 +98,14 @@ test('lets a file without a header be matched by hand', async () => {
   ]);
 });
 
-test('lets an unrecognized first row be used as the header', async () => {
-  const table = overrideHeader(await parseCsv('Вещь,Сколько\nГвозди,40\n'), true);
+test('does not mistake a row with the category "Tools" for the header', async () => {
+  expect((await parseCsv('Lamp,Lighting,1\nHammer,Tools,2\nRug,Decor,1')).header).toBeUndefined();
+});
 
-  expect(table).toMatchObject({ header: { lineNumber: 1 }, rows: [{ cells: ['Гвозди', '40'] }] });
+test('lets an unrecognized first row be used as the header', async () => {
+  const table = overrideHeader(await parseCsv('Esine,Määrä\nNaulat,40\n'), true);
+
+  expect(table).toMatchObject({ header: { lineNumber: 1 }, rows: [{ cells: ['Naulat', '40'] }] });
 });
 
 test('accepts exactly the row limit', async () => {
@@ -117,6 +133,11 @@ test.each([
   ['a PDF', '%PDF-1.7\n1 0 obj', { code: 'not_text' }],
   ['an unclosed quote', 'item,qty\nA,1\n"B,2\nC,3\n', { code: 'unclosed_quote', lineNumber: 3 }],
   ['an unbounded row', `item\n${'a'.repeat(2_000_000)}`, { code: 'row_too_long', lineNumber: 2 }],
+  [
+    'one column too many',
+    `item${',a'.repeat(MAX_COLUMN_COUNT)}\nLamp`,
+    { code: 'too_many_columns' },
+  ],
   ['one row too many', `item\n${'a\n'.repeat(LIMITS.csvRowCount + 1)}`, { code: 'too_many_rows' }],
 ])('refuses %s', async (_, content, problem) => {
   await expect(previewCsv(content)).rejects.toMatchObject({ problem });
