@@ -14,8 +14,8 @@ import {
 } from '../records';
 import { BackupError } from './backupError';
 
-export const BACKUP_FORMAT = 'stowmap-backup';
-export const BACKUP_VERSION = 1;
+const BACKUP_FORMAT = 'stowmap-backup';
+const BACKUP_VERSION = 1;
 export const MANIFEST_PATH = 'manifest.json';
 /** Bounds the memory that parsing takes. 100,000 items with short notes take about 25 MB. */
 export const MAX_MANIFEST_BYTES = 100_000_000;

@@ -6,14 +6,18 @@ import { ApiError } from '@/services/api/apiError';
 import type { FileStore } from '@/services/files/fileStore';
 import type { PhotoStore } from '@/services/photos/photoStore';
 
-export interface BackupExportServices {
-  fileStore: Pick<FileStore, 'openWriter'>;
-  photoStore: Pick<PhotoStore, 'getPhotoUri' | 'readPhoto'>;
+interface DownloadServices {
+  photoStore: Pick<PhotoStore, 'getPhotoUri'>;
   /** Stores the full-size file in `photoStore`. Undefined while signed out. */
   downloadPhoto?: (photoId: string) => Promise<void>;
 }
 
-export interface BackupRequest {
+interface WriteServices {
+  fileStore: Pick<FileStore, 'openWriter'>;
+  photoStore: Pick<PhotoStore, 'readPhoto'>;
+}
+
+interface BackupRequest {
   /** A FileStore path. */
   path: string;
   records: readonly InventoryRecord[];
@@ -33,7 +37,7 @@ export function listUnitRecords(
 
 /** Downloads the photos among `records` that this device lacks, and returns those still missing. */
 export async function downloadMissingPhotos(
-  { photoStore, downloadPhoto }: BackupExportServices,
+  { photoStore, downloadPhoto }: DownloadServices,
   records: readonly InventoryRecord[],
   reportProgress: ReportProgress,
 ): Promise<Photo[]> {
@@ -55,7 +59,7 @@ export async function downloadMissingPhotos(
 
 /** Leaves no file at `path` if it fails or is cancelled. */
 export async function writeBackupFile(
-  { fileStore, photoStore }: BackupExportServices,
+  { fileStore, photoStore }: WriteServices,
   { path, records, omittedPhotos }: BackupRequest,
   reportProgress: ReportProgress,
 ): Promise<void> {

@@ -79,6 +79,19 @@ export async function restoreArchive(device, bytes, reportProgress = ignoreProgr
   return restoreUnits(device, { backup, unitIds }, reportProgress);
 }
 
+export function readPhotoFiles({ photoStore }, recordList) {
+  const photoRecords = recordList.filter(({ type }) => type === 'photo');
+  return Promise.all(photoRecords.map(({ id }) => photoStore.readPhoto(id, 'full')));
+}
+
+/** Replaces identifiers with the index of each record's parent. */
+export function removeIdentifiers(recordList) {
+  return recordList.map(({ id, parentId, qrToken, ...fields }) => ({
+    ...fields,
+    parentIndex: recordList.findIndex((record) => record.id === parentId),
+  }));
+}
+
 export function expectNothingWritten({ store, fileStore }) {
   expect(store.listEntries()).toEqual([]);
   expect([...fileStore.files.keys()]).toEqual([]);

@@ -11,17 +11,11 @@ import {
   expectNothingWritten,
   openArchive,
   photos,
+  readPhotoFiles,
   records,
+  removeIdentifiers,
   restoreArchive,
 } from './backupHelpers';
-
-/** Replaces identifiers with the index of each record's parent. */
-function removeIdentifiers(recordList) {
-  return recordList.map(({ id, parentId, qrToken, ...fields }) => ({
-    ...fields,
-    parentIndex: recordList.findIndex((record) => record.id === parentId),
-  }));
-}
 
 test('restores every field and relationship', async () => {
   const device = await createDevice();
@@ -46,9 +40,7 @@ test('restores photos byte for byte', async () => {
 
   const copies = await restoreArchive(device, await createArchive());
 
-  const photoCopies = copies.filter(({ type }) => type === 'photo');
-  const files = photoCopies.map(({ id }) => device.photoStore.readPhoto(id, 'full'));
-  expect(await Promise.all(files)).toEqual(photos.map(buildPhotoBytes));
+  expect(await readPhotoFiles(device, copies)).toEqual(photos.map(buildPhotoBytes));
 });
 
 test('restores only the chosen units', async () => {

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import JSZip from 'jszip';
 
 import { BackupError } from '@/core/backup/backupError';
+import { MAX_MANIFEST_BYTES } from '@/core/backup/manifest';
 import { checkRecord } from '@/core/fieldRules';
 import { LIMITS } from '@/core/limits';
 import { ignoreProgress } from '@/core/progress';
@@ -98,6 +100,12 @@ test('refuses an oversized file without reading it', async () => {
     code: 'too_large',
   });
   expect(document.readBytes).not.toHaveBeenCalled();
+});
+
+test('refuses an oversized manifest without parsing it', async () => {
+  const zip = new JSZip().file('manifest.json', Buffer.alloc(MAX_MANIFEST_BYTES + 1));
+
+  await expectRefusal(await zip.generateAsync({ type: 'uint8array' }), 'too_large');
 });
 
 test('accepts a backup that macOS unpacked and compressed again', async () => {
