@@ -20,7 +20,11 @@ export const exportText = {
   zipDescription: 'Everything, including maps, values and photos',
   paidOnly: 'ZIP backup and restore come with Plus and Premium.',
   export: { csv: 'Export CSV', zip: 'Export ZIP' },
-  exporting: { csv: 'Writing the file…', zip: 'Backing up…' },
+  exporting: 'Exporting…',
+  describeContents: {
+    csv: ({ itemCount }: Totals) => formatCount(itemCount, 'item'),
+    zip: describeBackupContents,
+  },
   emptyTitle: 'Nothing to export yet',
   emptyMessage: 'Create a unit and add a few items first.',
   createUnit: 'Create a unit',
@@ -37,7 +41,7 @@ export function describeBackupContents({ itemCount, photoCount, photoBytes }: To
   const megabytes = formatNumber(Math.ceil(photoBytes / BYTES_PER_MEGABYTE));
   return photoCount === 0
     ? items
-    : `${items} · ${formatCount(photoCount, 'photo')}, ${megabytes} MB`;
+    : `${items} · ${formatCount(photoCount, 'photo')}, ${megabytes}\u00a0MB`;
 }
 
 export function describeExportError(error: unknown): string {

@@ -1,9 +1,8 @@
-import dayjs from 'dayjs';
-
 import type { ImportField } from '@/core/csv/headers';
 import { RECORD_TYPES, type InventoryRecord } from '@/core/records';
 
 import { formatCount, formatNumber } from './counts';
+import { formatDateTime } from './dates';
 
 const MAX_LISTED_NAMES = 5;
 
@@ -30,11 +29,19 @@ export const importText = {
   title: 'Import',
   introduction: 'Everything you import is added as a copy. What you already have stays as it is.',
   csvTitle: 'Spreadsheet (CSV)',
-  csvDescription:
-    'Your own list from Excel, Numbers or Google Sheets, or an export from Stowmap, Homebox, Sortly, Shelf or Snipe-IT',
+  csvDescription: 'Your own list, or an export from Stowmap, Homebox, Sortly, Shelf or Snipe-IT',
   backupTitle: 'Stowmap backup (ZIP)',
   backupDescription: 'Units with their maps, containers, items and photos',
   fileType: 'Kind of file',
+  exampleTitle: 'For example',
+  exampleColumns: [
+    { header: 'Item', cells: ['Lantern', 'Wine glass'] },
+    { header: 'Qty', cells: ['2', '8'] },
+    { header: 'Area', cells: ['Camping', 'Kitchen'] },
+    { header: 'Box', cells: ['B-14', 'K-7'] },
+  ],
+  exampleHint:
+    'Only the item’s name is needed. You check every column and row before anything is saved.',
   chooseFile: 'Choose file',
   reading: 'Reading the file…',
   failedTitle: 'Nothing was imported',
@@ -52,6 +59,7 @@ export const matchingText = {
   unnamedColumn: (index: number) => `Column ${index + 1}`,
   emptyColumn: 'Empty',
   notImported: 'Not imported',
+  addedToNotes: 'Added to notes',
   chooseField: (columnName: string) => `What is in “${columnName}”?`,
   nameRequired: 'Tap the column that holds your items’ names and choose Item name.',
   appendUnmatched: 'Add the other columns to the notes',
@@ -67,6 +75,9 @@ export const reviewText = {
   defaultUnitName: 'Imported items',
   chooseDestination: 'Where should these go?',
   rejected: (count: number) => `${formatCount(count, 'row')} can’t be imported`,
+  noRowsAdvice:
+    'Check how the columns are matched, or fix these lines in your file and choose it again.',
+  checkColumns: 'Check the columns',
   showAll: 'Show all',
   rejection: (lineNumber: number, reason: string) => `Line ${lineNumber}: ${reason}`,
   selected: (count: number, totalCount: number) =>
@@ -78,7 +89,7 @@ export const reviewText = {
   reuseContainers: 'Put these in my existing containers',
   duplicateLabels: (labelIds: readonly string[], isReused: boolean) =>
     `You already have ${formatNames(labelIds)}.` +
-    (isReused ? '' : ' Each gets a second container with the same Label ID.'),
+    (isReused ? '' : ' While this is off, separate copies are added.'),
   noFloorTitle: 'No free floor left',
   noFloor: (areaNames: readonly string[]) =>
     `What belongs in ${formatNames(areaNames)} goes to Unsorted.`,
@@ -92,8 +103,7 @@ export const reviewText = {
 
 export const restoreText = {
   title: 'Restore backup',
-  describeBackup: (createdAt: string) =>
-    `Backed up on ${dayjs(createdAt).format('MMM D, YYYY [at] h:mm A')}`,
+  describeBackup: (createdAt: string) => `Backed up: ${formatDateTime(createdAt)}`,
   units: 'Units to restore',
   limitAdvice: 'Untick some units, or make room first.',
   copyNotice:

@@ -9,7 +9,7 @@ import type { Unit } from '@/core/records';
 import { sumTotals } from '@/core/totals';
 import { useInventory } from '@/hooks/useInventory';
 import { usePlan } from '@/hooks/usePlan';
-import { describeBackupContents, exportText } from '@/i18n/export';
+import { exportText } from '@/i18n/export';
 import {
   AppText,
   Banner,
@@ -21,6 +21,7 @@ import {
   SectionHeading,
 } from '@/ui/components';
 import { TaskBar } from '@/ui/components/TaskBar';
+import { RowTitle } from '@/ui/import/RowTitle';
 import { routes } from '@/ui/navigation/routes';
 import { useEditableUnits } from '@/ui/records';
 
@@ -73,10 +74,11 @@ function ExportForm({
   const [unitId, setUnitId] = useState(initialUnitId);
   const [format, setFormat] = useState<FileFormat>('csv');
   const selectedUnit = units.find((unit) => unit.id === unitId);
+  const describeContents = exportText.describeContents[format];
   const needsPaidPlan = format === 'zip' && !isPaidPlan(plan);
 
   const footer = (
-    <TaskBar task={task} progressLabel={exportText.exporting[format]}>
+    <TaskBar task={task} progressLabel={exportText.exporting}>
       <Button
         icon={Share}
         label={exportText.export[format]}
@@ -113,17 +115,15 @@ function ExportForm({
       <RowGroup role="radiogroup" aria-label={exportText.units}>
         <RadioRow
           title={exportText.allUnits}
-          subtitle={describeBackupContents(
-            sumTotals(units.map(({ id }) => inventory.getTotals(id))),
-          )}
+          subtitle={describeContents(sumTotals(units.map(({ id }) => inventory.getTotals(id))))}
           isSelected={selectedUnit === undefined}
           onPress={() => setUnitId(undefined)}
         />
         {units.map((unit) => (
           <RadioRow
             key={unit.id}
-            title={unit.name}
-            subtitle={describeBackupContents(inventory.getTotals(unit.id))}
+            title={<RowTitle text={unit.name} />}
+            subtitle={describeContents(inventory.getTotals(unit.id))}
             isSelected={unit === selectedUnit}
             onPress={() => setUnitId(unit.id)}
           />

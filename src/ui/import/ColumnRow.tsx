@@ -1,10 +1,12 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CsvColumn } from '@/core/csv/columns';
 import { IMPORT_FIELDS, type ImportField } from '@/core/csv/headers';
 import { IMPORT_FIELD_TEXT, matchingText } from '@/i18n/import';
-import { AppText, ListRow, RadioRow, Sheet } from '@/ui/components';
+import { AppText, Icon, ListRow, RadioRow, Sheet } from '@/ui/components';
+import { spacing } from '@/ui/theme';
 
 const SHOWN_SAMPLE_COUNT = 3;
 
@@ -18,30 +20,38 @@ function getFieldName(field: ImportField | undefined): string {
 
 interface ColumnRowProps {
   column: CsvColumn;
+  appendsUnmatchedColumns: boolean;
   onPress: () => void;
 }
 
-export function ColumnRow({ column, onPress }: ColumnRowProps): ReactElement {
+export function ColumnRow({
+  column,
+  appendsUnmatchedColumns,
+  onPress,
+}: ColumnRowProps): ReactElement {
   const samples = [...new Set(column.samples)].slice(0, SHOWN_SAMPLE_COUNT);
+  const isAppended = appendsUnmatchedColumns && !column.field;
+  const fieldName = isAppended ? matchingText.addedToNotes : getFieldName(column.field);
   return (
     <ListRow
       title={
-        <AppText
-          variant="bodyStrong"
-          color={column.field ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={2}
-        >
-          {getColumnName(column)}
-        </AppText>
+        <View style={styles.title}>
+          <AppText
+            variant="bodyStrong"
+            color={column.field ? 'textPrimary' : 'textSecondary'}
+            numberOfLines={2}
+          >
+            {getColumnName(column)}
+          </AppText>
+          <View style={styles.field}>
+            {column.field && <Icon icon={ArrowRight} size={16} />}
+            <AppText variant={column.field ? 'label' : 'secondary'}>{fieldName}</AppText>
+          </View>
+        </View>
       }
       subtitle={
         <AppText variant="secondary" numberOfLines={1}>
           {samples.join(' · ') || matchingText.emptyColumn}
-        </AppText>
-      }
-      trailing={
-        <AppText variant={column.field ? 'label' : 'secondary'} style={styles.field}>
-          {getFieldName(column.field)}
         </AppText>
       }
       hasChevron
@@ -79,5 +89,12 @@ export function FieldSheet({ column, onSelect, onClose }: FieldSheetProps): Reac
 }
 
 const styles = StyleSheet.create({
-  field: { maxWidth: '40%', textAlign: 'right' },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  field: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -9,6 +9,8 @@ import { reviewText } from '@/i18n/import';
 import { RadioRow, Sheet } from '@/ui/components';
 import { useEditableUnits } from '@/ui/records';
 
+import { RowTitle } from './RowTitle';
+
 interface DestinationSheetProps {
   newUnitName: string;
   /** The other new units of the import are destinations too. */
@@ -45,7 +47,7 @@ export function DestinationSheet({
         {[...destinationsByKey].map(([key, destination]) => (
           <RadioRow
             key={key}
-            title={getDestinationName(inventory, destination)}
+            title={<RowTitle text={getDestinationName(inventory, destination)} />}
             subtitle={reviewText.destinationKinds[destination.kind]}
             isSelected={key === getDestinationKey(selected)}
             onPress={() => {

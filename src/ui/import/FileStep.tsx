@@ -17,6 +17,8 @@ import { PaidPlanBanner } from '@/ui/export/PaidPlanBanner';
 import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
 import { useCancellableTask } from '@/ui/hooks/useCancellableTask';
 
+import { ExampleTable } from './ExampleTable';
+
 interface FileStepProps {
   onCsvRead: (draft: CsvDraft) => void;
   onBackupRead: (backup: OpenedBackup) => void;
@@ -77,6 +79,7 @@ export function FileStep({ onCsvRead, onBackupRead }: FileStepProps): ReactEleme
           onPress={() => setFormat('zip')}
         />
       </RowGroup>
+      {format === 'csv' && <ExampleTable />}
       {needsPaidPlan && <PaidPlanBanner />}
     </Screen>
   );

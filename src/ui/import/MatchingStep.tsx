@@ -75,7 +75,12 @@ export function MatchingStep({
 
       <RowGroup>
         {matching.columns.map((column) => (
-          <ColumnRow key={column.index} column={column} onPress={() => setEditedColumn(column)} />
+          <ColumnRow
+            key={column.index}
+            column={column}
+            appendsUnmatchedColumns={matching.appendsUnmatchedColumns}
+            onPress={() => setEditedColumn(column)}
+          />
         ))}
       </RowGroup>
 

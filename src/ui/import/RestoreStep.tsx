@@ -21,6 +21,7 @@ import {
 import { TaskBar } from '@/ui/components/TaskBar';
 
 import { LimitBanner } from './LimitBanner';
+import { RowTitle } from './RowTitle';
 import { useSaveTask } from './useSaveTask';
 
 interface RestoreStepProps {
@@ -74,7 +75,7 @@ export function RestoreStep({ backup, onSaved, onBack }: RestoreStepProps): Reac
         {listUnits().map((unit) => (
           <CheckboxRow
             key={unit.id}
-            title={unit.name}
+            title={<RowTitle text={unit.name} />}
             subtitle={describeBackupContents(getTotals(unit.id))}
             isChecked={unitIds.includes(unit.id)}
             isDisabled={task.isRunning}

@@ -42,12 +42,14 @@ function getEntryKey(entry: Entry): string {
 
 interface ReviewListProps {
   review: ImportReview;
+  isDisabled: boolean;
   rejectedRows: RejectedRow[];
   onEditDestination: (unit: FileUnit) => void;
 }
 
 export function ReviewList({
   review,
+  isDisabled,
   rejectedRows,
   onEditDestination,
 }: ReviewListProps): ReactElement {
@@ -143,6 +145,7 @@ export function ReviewList({
         )
       }
       ListHeaderComponentStyle={styles.section}
+      pointerEvents={isDisabled ? 'none' : 'auto'}
       contentContainerStyle={listContentStyle}
     />
   );

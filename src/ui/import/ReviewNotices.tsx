@@ -9,13 +9,20 @@ import type { ImportReview } from './useImportReview';
 
 /** Says where the import differs from what the file states. */
 export function ReviewNotices({ review }: { review: ImportReview }): ReactElement | null {
-  const { plans, visibleRows, reusesContainers } = review;
+  const { units, plans, visibleRows, reusesContainers } = review;
   const duplicateLabelIds = plans.flatMap((plan) => plan.duplicateLabelIds);
   const unplacedAreaNames = plans.flatMap((plan) => plan.unplacedAreaNames);
   const unreadableValueCount = useMemo(
     () => visibleRows.filter((row) => row.hasUnreadableValue).length,
     [visibleRows],
   );
+  if (units.length === 0) {
+    return (
+      <View style={styles.notices}>
+        <Banner tone="warning" message={reviewText.noRowsAdvice} />
+      </View>
+    );
+  }
   if (duplicateLabelIds.length + unplacedAreaNames.length + unreadableValueCount === 0) return null;
 
   return (

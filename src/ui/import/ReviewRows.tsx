@@ -18,6 +18,7 @@ import { AppText, CheckboxRow, Icon, ListRow, RowGroup } from '@/ui/components';
 import { LocationLine } from '@/ui/records';
 import { spacing } from '@/ui/theme';
 
+import { RowTitle } from './RowTitle';
 import type { FileUnit } from './useImportReview';
 
 function joinDetails(parts: readonly string[]): string {
@@ -25,14 +26,6 @@ function joinDetails(parts: readonly string[]): string {
     .filter((part) => part.trim() !== '')
     .join(' · ')
     .replaceAll('\n', ' · ');
-}
-
-function RowTitle({ text }: { text: string }): ReactElement {
-  return (
-    <AppText variant="bodyStrong" numberOfLines={2}>
-      {text}
-    </AppText>
-  );
 }
 
 interface FileUnitCardProps {
@@ -54,7 +47,7 @@ export function FileUnitCard({
       {!isOnlyUnit && (
         <CheckboxRow
           title={<RowTitle text={unit.name || reviewText.rowsWithoutUnit} />}
-          trailing={formatCount(unit.rowCount, 'item')}
+          subtitle={formatCount(unit.rowCount, 'item')}
           isChecked={unit.isSelected}
           onChange={(isSelected) => onChange({ ...unit, isSelected })}
         />

@@ -38,11 +38,15 @@ export function ReviewStep({ fileName, preview, onSaved, onBack }: ReviewStepPro
 
   const footer = (
     <TaskBar task={task} progressLabel={reviewText.saving}>
-      <Button
-        label={reviewText.save(review.itemCount)}
-        isDisabled={review.itemCount === 0 || review.limitProblem !== undefined}
-        onPress={task.run}
-      />
+      {preview.rows.length === 0 ? (
+        <Button label={reviewText.checkColumns} onPress={onBack} />
+      ) : (
+        <Button
+          label={reviewText.save(review.itemCount)}
+          isDisabled={review.itemCount === 0 || review.limitProblem !== undefined}
+          onPress={task.run}
+        />
+      )}
     </TaskBar>
   );
 
@@ -50,6 +54,7 @@ export function ReviewStep({ fileName, preview, onSaved, onBack }: ReviewStepPro
     <Screen title={reviewText.title} layout="fixed" onBack={onBack} footer={footer}>
       <ReviewList
         review={review}
+        isDisabled={task.isRunning}
         rejectedRows={preview.rejectedRows}
         onEditDestination={setEditedUnit}
       />

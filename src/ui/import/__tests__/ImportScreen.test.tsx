@@ -45,6 +45,25 @@ describe('CSV', () => {
     expect(await screen.findByRole('button', { name: 'Import 2 items' })).toBeEnabled();
   });
 
+  test('adds the unmatched columns to the notes on request', async () => {
+    const app = await renderImport('Name,Brand\nLamp,Ikea');
+
+    await app.pressControl('switch', /Add the other columns to the notes/);
+    expect(screen.getByText('Added to notes')).toBeOnTheScreen();
+    await app.pressControl('button', 'Preview');
+
+    expect(await screen.findByText('Brand: Ikea')).toBeOnTheScreen();
+  });
+
+  test('leads back to the columns when every row is rejected', async () => {
+    const app = await renderImport('Name,Qty\nLamp,tall');
+    await app.pressControl('button', 'Preview');
+
+    await app.pressControl('button', 'Check the columns');
+
+    expect(await screen.findByText('Match columns')).toBeOnTheScreen();
+  });
+
   test('imports once on a double tap', async () => {
     const app = await renderImport('Name\nLamp');
     await app.pressControl('button', 'Preview');
