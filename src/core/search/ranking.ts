@@ -1,58 +1,23 @@
 import type { SearchEntry } from './searchEntry';
-import type { EntrySpan, PackedBlock } from './sortedEntries';
-import { createTermCursor, type SearchTerm, type TermCursor } from './termCursor';
+import type { PackedBlock } from './sortedEntries';
+import {
+  createSpanRanker,
+  NO_MATCH,
+  RANK_NAME_WORD,
+  RANK_WHOLE_NAME,
+  type SearchTerm,
+} from './spanRanker';
 
-export interface EntryFilter {
+interface EntryFilter {
   terms: readonly SearchTerm[];
   unitId?: string;
   tagKey?: string;
 }
 
-export interface RankedEntries {
+interface RankedEntries {
   entries: SearchEntry[];
   totalCount: number;
   itemCount: number;
-}
-
-// A lower rank is listed first.
-const RANK_WHOLE_NAME = 0;
-const RANK_NAME_WORD = 1;
-const RANK_NAME_PREFIX = 2;
-const RANK_NAME_INFIX = 3;
-const RANK_PARTLY_IN_NAME = 4;
-const RANK_DETAILS = 5;
-const RANK_LOCATION = 6;
-const NO_MATCH = 7;
-
-function rankOccurrence(text: string, span: EntrySpan, cursor: TermCursor): number {
-  const { startOffset } = cursor;
-  if (startOffset >= span.endOffset) return NO_MATCH;
-  if (startOffset > span.detailsEndOffset) return RANK_LOCATION;
-  if (startOffset > span.nameEndOffset) return RANK_DETAILS;
-  if (text[startOffset - 1] !== ' ') return RANK_NAME_INFIX;
-  return text[startOffset + cursor.matchLength] === ' ' ? RANK_NAME_WORD : RANK_NAME_PREFIX;
-}
-
-/** An entry ranks as its worst term, and a term as its first occurrence. */
-function rankSpan(
-  text: string,
-  span: EntrySpan,
-  cursors: readonly TermCursor[],
-  queryLength: number,
-): number {
-  let entryRank = RANK_NAME_WORD;
-  let hasNameMatch = false;
-  for (const cursor of cursors) {
-    cursor.advanceTo(span.startOffset);
-    const termRank = rankOccurrence(text, span, cursor);
-    if (termRank === NO_MATCH) return NO_MATCH;
-    if (termRank <= RANK_NAME_INFIX) hasNameMatch = true;
-    if (termRank > entryRank) entryRank = termRank;
-  }
-  if (entryRank === RANK_NAME_WORD && span.nameEndOffset - span.startOffset === queryLength) {
-    return RANK_WHOLE_NAME;
-  }
-  return hasNameMatch && entryRank > RANK_NAME_INFIX ? RANK_PARTLY_IN_NAME : entryRank;
 }
 
 /**
@@ -70,17 +35,18 @@ export function rankEntries(
   let totalCount = 0;
   let itemCount = 0;
   for (const { text, spans } of blocks) {
-    const cursors = terms.map((term) => createTermCursor(text, term));
-    const [firstCursor] = cursors;
+    const rankSpan = createSpanRanker(text, terms);
+    if (!rankSpan) continue;
     for (const span of spans) {
-      if (firstCursor && firstCursor.startOffset >= span.endOffset) continue;
       if (unitId !== undefined && span.unitId !== unitId) continue;
-      const rank = rankSpan(text, span, cursors, queryLength);
+      const rank = rankSpan(span);
       if (rank === NO_MATCH) continue;
       if (tagKey !== undefined && !span.entry.tagKeys.includes(tagKey)) continue;
       totalCount += 1;
       if (span.isItem) itemCount += 1;
-      const rankedEntries = entriesByRank[rank];
+      const isWholeName =
+        rank === RANK_NAME_WORD && span.nameEndOffset - span.startOffset === queryLength;
+      const rankedEntries = entriesByRank[isWholeName ? RANK_WHOLE_NAME : rank];
       if (rankedEntries && rankedEntries.length < limit) rankedEntries.push(span.entry);
     }
   }

@@ -2,6 +2,7 @@ import { createSortKey } from '../naturalOrder';
 import type { Area, Container, Item } from '../records';
 import { getTagKey } from '../tags';
 import { normalizeSearchText } from './searchText';
+import type { Vocabulary } from './vocabulary';
 
 export type SearchableRecord = Area | Container | Item;
 
@@ -34,12 +35,17 @@ function getFullName(record: SearchableRecord): string {
   return record.type === 'container' ? `${record.labelId} ${record.name}` : record.name;
 }
 
-export function createSearchEntry(record: SearchableRecord, context: SearchContext): SearchEntry {
+/** Also adds the record's words to `vocabulary`. */
+export function createSearchEntry(
+  record: SearchableRecord,
+  context: SearchContext,
+  vocabulary: Vocabulary,
+): SearchEntry {
   const fullName = getFullName(record).trim();
   const tags = record.type === 'item' ? record.tags : [];
   const notes = record.type === 'area' ? '' : record.notes;
-  const name = normalizeSearchText(fullName);
-  const details = normalizeSearchText(`${tags.join(' ')} ${notes}`);
+  const name = vocabulary.addText(fullName);
+  const details = vocabulary.addText(`${tags.join(' ')} ${notes}`);
   return {
     record,
     unitId: context.unitId,

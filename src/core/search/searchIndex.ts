@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { Inventory } from '../inventory';
 import type { InventoryRecord, RecordLocation } from '../records';
-import { yieldToEventLoop } from '../scheduling';
+import { createYielder } from '../scheduling';
 import { getTagKey } from '../tags';
 import { rankEntries } from './ranking';
 import {
@@ -14,12 +14,12 @@ import {
 } from './searchEntry';
 import { splitSearchWords } from './searchText';
 import { SortedEntries } from './sortedEntries';
-import type { SearchTerm } from './termCursor';
+import type { SearchTerm } from './spanRanker';
 import { Vocabulary } from './vocabulary';
 
 export const SEARCH_PAGE_SIZE = 200;
-const RECORDS_PER_CHUNK = 1000;
-const BLOCKS_PER_CHUNK = 100;
+const RECORDS_PER_CHUNK = 200;
+const BLOCKS_PER_CHUNK = 20;
 
 export interface SearchRequest {
   query: string;
@@ -79,24 +79,10 @@ export class SearchIndex {
     for (const id of ids) this.pendingIds.add(id);
   }
 
-  /** Indexes one chunk of queued records, and returns whether the index is now up to date. */
-  indexNextChunk(): boolean {
-    const inventory = this.getInventory();
-    let recordCount = 0;
-    for (const id of this.pendingIds) {
-      this.pendingIds.delete(id);
-      const record = inventory.getRecord(id);
-      this.updateEntry(id, record);
-      this.updateContext(id, record);
-      recordCount += 1;
-      if (recordCount === RECORDS_PER_CHUNK) break;
-    }
-    return this.pendingIds.size === 0 && this.sortedEntries.packBlocks(BLOCKS_PER_CHUNK);
-  }
-
   /** Indexes all queued records, yielding between chunks. */
   async prepare(signal?: AbortSignal): Promise<void> {
-    while (!signal?.aborted && !this.indexNextChunk()) await yieldToEventLoop();
+    const yieldIfDue = createYielder();
+    while (!signal?.aborted && !this.indexNextChunk()) await yieldIfDue();
   }
 
   /** Indexes queued records first, without yielding. After a large change, await `prepare`. */
@@ -127,6 +113,21 @@ export class SearchIndex {
     return hasCorrection ? findResults(typoTerms, true) : NO_RESULTS;
   }
 
+  /** Indexes one chunk of queued records, and returns whether the index is now up to date. */
+  private indexNextChunk(): boolean {
+    const inventory = this.getInventory();
+    let recordCount = 0;
+    for (const id of this.pendingIds) {
+      this.pendingIds.delete(id);
+      const record = inventory.getRecord(id);
+      this.updateEntry(id, record);
+      this.updateContext(id, record);
+      recordCount += 1;
+      if (recordCount === RECORDS_PER_CHUNK) break;
+    }
+    return this.pendingIds.size === 0 && this.sortedEntries.packBlocks(BLOCKS_PER_CHUNK);
+  }
+
   private buildRows(entries: readonly SearchEntry[]): SearchRow[] {
     const inventory = this.getInventory();
     return entries.flatMap(({ record }) => {
@@ -145,7 +146,6 @@ export class SearchIndex {
     if (entry) {
       this.entriesById.set(id, entry);
       this.sortedEntries.addEntry(entry);
-      this.vocabulary.addText(entry.text.slice(0, entry.detailsEndOffset));
     }
   }
 
@@ -160,7 +160,7 @@ export class SearchIndex {
   private createEntry(record: InventoryRecord): SearchEntry | undefined {
     if (record.type === 'unit' || record.type === 'photo') return undefined;
     const parentContext = this.contextsById.get(record.parentId);
-    return parentContext && createSearchEntry(record, parentContext);
+    return parentContext && createSearchEntry(record, parentContext, this.vocabulary);
   }
 
   private createContext(record: InventoryRecord): SearchContext | undefined {

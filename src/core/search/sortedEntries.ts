@@ -1,6 +1,6 @@
 import type { SearchEntry } from './searchEntry';
 
-const MAX_BLOCK_LENGTH = 256;
+const MAX_BLOCK_LENGTH = 128;
 
 /** Where one entry lies in the text of its block, with the values that a scan reads. */
 export interface EntrySpan {

@@ -1,9 +1,12 @@
 import UFuzzy from '@leeoniya/ufuzzy';
 
+import { normalizeSearchText } from './searchText';
+
 const MIN_TYPO_WORD_LENGTH = 5;
 /** The shortest word that one deleted letter can produce. */
 const MIN_CORRECTION_LENGTH = MIN_TYPO_WORD_LENGTH - 1;
-const DIGITS = /\d+/;
+const DIGIT = /\d/;
+const WORD_SEPARATOR = /[ \d]+/;
 
 /** Allows one insertion, deletion, substitution or transposition after the first letter. */
 const typoMatcher = new UFuzzy({
@@ -18,16 +21,20 @@ const typoMatcher = new UFuzzy({
  * holds any more matches nothing.
  */
 export class Vocabulary {
-  private readonly knownTokens = new Set<string>();
-  private readonly words: string[] = [];
+  private readonly normalizedTokens = new Map<string, string>();
+  private readonly words = new Set<string>();
 
-  addText(normalizedText: string): void {
-    for (const token of normalizedText.split(' ')) this.addToken(token);
+  /** Adds the words of `text` and returns it normalized. Each distinct token is normalized once. */
+  addText(text: string): string {
+    return text
+      .split(' ')
+      .map((token) => this.normalizedTokens.get(token) ?? this.addToken(token))
+      .join(' ');
   }
 
   /** Returns `word` and the indexed words that hold it with one typo. Numbers must be exact. */
   listSpellings(word: string): string[] {
-    if (word.length < MIN_TYPO_WORD_LENGTH || DIGITS.test(word)) return [word];
+    if (word.length < MIN_TYPO_WORD_LENGTH || DIGIT.test(word)) return [word];
     const candidates = this.listCandidates(word);
     const matchIndexes = typoMatcher.filter(candidates, word) ?? [];
     const corrections = matchIndexes
@@ -47,16 +54,17 @@ export class Vocabulary {
     const middleIndex = Math.floor(word.length / 2);
     const prefix = word.slice(0, middleIndex);
     const suffix = word.slice(middleIndex + 1);
-    return this.words.filter((other) => other.includes(prefix) || other.includes(suffix));
+    return Array.from(this.words).filter(
+      (other) => other.includes(prefix) || other.includes(suffix),
+    );
   }
 
-  private addToken(token: string): void {
-    if (token.length < MIN_CORRECTION_LENGTH || this.knownTokens.has(token)) return;
-    if (DIGITS.test(token)) {
-      for (const letters of token.split(DIGITS)) this.addToken(letters);
-      return;
+  private addToken(token: string): string {
+    const normalizedToken = normalizeSearchText(token);
+    this.normalizedTokens.set(token, normalizedToken);
+    for (const word of normalizedToken.split(WORD_SEPARATOR)) {
+      if (word.length >= MIN_CORRECTION_LENGTH) this.words.add(word);
     }
-    this.knownTokens.add(token);
-    this.words.push(token);
+    return normalizedToken;
   }
 }

@@ -120,6 +120,20 @@ describe('ranking', () => {
     ]);
   });
 
+  test('orders by whether all, some or none of the words are in the name', () => {
+    const records = [
+      buildItem(unit.id, { name: 'Adapter', notes: 'red desk lamp' }),
+      buildItem(unit.id, { name: 'Desk', notes: 'red lamp' }),
+      buildItem(unit.id, { name: 'Shredder desk clamp' }),
+    ];
+
+    expect(searchNames(records, { query: 'red desk lamp' })).toEqual([
+      'Shredder desk clamp',
+      'Desk',
+      'Adapter',
+    ]);
+  });
+
   test('sorts Box 2 before Box 10', () => {
     expect(searchNames(buildItems('Box 10', 'Box 2'), { query: 'box' })).toEqual([
       'Box 2',
