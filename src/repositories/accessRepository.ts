@@ -3,9 +3,11 @@ import type { Totals } from '@/core/inventory';
 import { LIMITS } from '@/core/limits';
 import { findExceededLimit, type Plan, type PlanUsage } from '@/core/plans';
 import type { Unit } from '@/core/records';
-import { countRecords, sumTotals } from '@/core/totals';
+import { sumTotals } from '@/core/totals';
 import { planDocument, unitGrantsDocument, type UnitAccess, type UnitGrant } from '@/db/documents';
 import type { RecordStore } from '@/db/recordStore';
+
+import { estimateOwnerUsage } from './ownerUsage';
 
 /** What a write adds to the counts that limits apply to. */
 export type Addition = Partial<PlanUsage & Pick<Totals, 'itemCount' | 'areaCount'>>;
@@ -56,7 +58,7 @@ export class AccessRepository {
     const grant = unitId === undefined ? undefined : this.getGrant(unitId);
     const isOwnPlan = !grant || grant.access === 'owner';
     const plan = isOwnPlan ? this.getPlan() : grant.ownerPlan;
-    const usage = isOwnPlan ? this.getUsage() : this.estimateOwnerUsage(grant);
+    const usage = isOwnPlan ? this.getUsage() : estimateOwnerUsage(this.store, grant);
 
     const limit = findExceededLimit(plan, usage, addition);
     if (limit) return { code: 'plan_limit', limit, plan, isOwnPlan };
@@ -85,22 +87,5 @@ export class AccessRepository {
 
   private getGrant(unitId: string): UnitGrant | undefined {
     return this.store.getDocument(unitGrantsDocument)[unitId];
-  }
-
-  /** The owner's usage at the last pull, plus what this device has added to the unit since. */
-  private estimateOwnerUsage(grant: UnitGrant): PlanUsage & Pick<Totals, 'itemCount'> {
-    const inventory = this.store.getInventory();
-    const unsentTotals = countRecords(
-      this.store
-        .listUnsyncedEntries()
-        .filter(({ id, server }) => !server && inventory.getLocation(id)?.unit.id === grant.unitId)
-        .flatMap(({ id }) => inventory.getRecord(id) ?? []),
-    );
-    return {
-      unitCount: 1,
-      itemCount: inventory.getTotals(grant.unitId).itemCount,
-      photoCount: grant.ownerPhotoCount + unsentTotals.photoCount,
-      photoBytes: grant.ownerPhotoBytes + unsentTotals.photoBytes,
-    };
   }
 }

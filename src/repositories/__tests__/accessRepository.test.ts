@@ -159,6 +159,37 @@ describe('limits', () => {
     });
   });
 
+  test('unsent photos in all units of one owner count toward that quota', async () => {
+    const otherUnit = buildUnit();
+    const otherItem = buildItem(otherUnit.id);
+    const { repositories } = await createTestRepositories({
+      records: [...records, otherUnit, otherItem, buildPhoto(otherItem.id)],
+      grants: [unit, otherUnit].map(({ id }) =>
+        buildGrant(id, { access: 'edit', ownerPhotoCount: 999 }),
+      ),
+    });
+
+    await expect(PHOTO_WRITES.addPhotos(repositories)).rejects.toMatchObject({
+      problem: { limit: 'photoCount' },
+    });
+  });
+
+  test('an editor can undo an unsent delete while the owner is at the photo limit', async () => {
+    const photo = buildPhoto(item.id);
+    const grants = [buildGrant(unit.id, { access: 'edit', ownerPhotoCount: 1000 })];
+    const { store, repositories } = await createTestRepositories({ grants });
+    await store.commit((transaction) => {
+      for (const record of [...records, photo]) {
+        transaction.setEntry({ id: record.id, server: { ...record, unitId: unit.id } });
+      }
+    });
+    const undo = await repositories.records.deleteRecords([item.id]);
+
+    await undo();
+
+    expect(store.getInventory().getRecord(photo.id)).toBeDefined();
+  });
+
   test('a copy cannot give a unit more than 500 areas', async () => {
     const { repositories } = await createTestRepositories({ records });
     const areas = Array.from({ length: 501 }, () => buildArea(unit.id));
