@@ -1,12 +1,13 @@
 import type { Inventory, Totals } from './inventory';
 import { compareKeys, createSortKey } from './naturalOrder';
 import { getRecordName } from './recordFields';
-import type {
-  ChildRecord,
-  InventoryRecord,
-  RecordLocation,
-  RecordOfType,
-  RecordType,
+import {
+  PARENT_TYPES,
+  type ChildRecord,
+  type InventoryRecord,
+  type RecordLocation,
+  type RecordOfType,
+  type RecordType,
 } from './records';
 import { addRecordToTotals, addTotals, createEmptyTotals } from './totals';
 
@@ -81,8 +82,7 @@ export class InventoryIndex {
         this.getVisibleRecord(parentId) ? this.listChildren(parentId, type) : EMPTY_LIST,
       listDescendants: (id) =>
         this.getVisibleRecord(id) ? (this.collectDescendants(id, []) as ChildRecord[]) : [],
-      listRecords: (type) =>
-        this.collectDescendants(ROOT_ID, []).filter((record) => hasType(record, type)),
+      listRecords: (type) => this.listRecords(type),
       getStoredRecord: (id) => this.records.get(id),
       listStoredChildren: (parentId) =>
         Array.from(this.branches.get(parentId)?.children ?? []) as ChildRecord[],
@@ -148,6 +148,21 @@ export class InventoryIndex {
       .sort((left, right) => compareKeys(left.key, right.key))
       .map(({ child }) => child);
     return branch.sortedChildren[type] as RecordOfType<Type>[];
+  }
+
+  /** Skips the branches that cannot hold `type`, so listing containers reads few items. */
+  private listRecords<Type extends RecordType>(type: Type): RecordOfType<Type>[] {
+    if (type === 'unit') return [...this.listChildren(ROOT_ID, type)];
+    const parentTypes = PARENT_TYPES[type as ChildRecord['type']];
+    const records: RecordOfType<Type>[] = [];
+    this.branches.forEach(({ children }, parentId) => {
+      const parent = this.getVisibleRecord(parentId);
+      if (!parent || !parentTypes.includes(parent.type)) return;
+      children.forEach((child) => {
+        if (hasType(child, type) && !child.deleted) records.push(child);
+      });
+    });
+    return records;
   }
 
   private collectDescendants(id: string, descendants: InventoryRecord[]): InventoryRecord[] {

@@ -20,7 +20,7 @@ export function createYielder(): () => Promise<void> {
 export async function forEachInChunks<Value>(
   values: readonly Value[],
   visit: (value: Value) => void,
-  chunkSize = 1000,
+  chunkSize = 200,
 ): Promise<void> {
   const yieldIfDue = createYielder();
   for (let start = 0; start < values.length; start += chunkSize) {

@@ -21,7 +21,7 @@ function listSubtreeIds(inventory: Inventory, id: string): string[] {
 /** Returns the tombstones whose root is among `entries`. */
 export function listLocalTombstones(
   store: RecordStore,
-  entries: readonly RecordEntry[] = store.listUnsyncedEntries(),
+  entries: readonly RecordEntry[] = store.listModifiedEntries(),
 ): LocalTombstone[] {
   const isUnsent = (id: string): boolean => {
     const entry = store.getEntry(id);

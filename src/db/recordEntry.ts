@@ -70,6 +70,11 @@ export function isLocalCreate(entry: RecordEntry | undefined): boolean {
   return entry !== undefined && !entry.server && !entry.removedType;
 }
 
+/** A create that only waits for the server: it was neither deleted since nor refused. */
+export function isQueuedCreate(entry: RecordEntry): boolean {
+  return isLocalCreate(entry) && !entry.pendingDelete && !isBlocked(entry);
+}
+
 /** Returns what screens show: the server copy overlaid with local values. */
 export function resolveRecord(entry: RecordEntry): InventoryRecord | undefined {
   const { server, inFlight, pending, pendingDelete, conflicts } = entry;

@@ -1,22 +1,22 @@
+import { createEmitter } from '@/core/emitter';
 import type { Inventory } from '@/core/inventory';
 import { InventoryIndex } from '@/core/inventoryIndex';
 import { createSerialQueue } from '@/core/serialQueue';
 
 import type { StoreDocument } from './documents';
 import { StorageError, type KeyValueStorage } from './keyValueStorage';
-import { isUnsynced, resolveRecord, type RecordEntry } from './recordEntry';
+import { isQueuedCreate, isUnsynced, resolveRecord, type RecordEntry } from './recordEntry';
 import { getBucketIndex, readStoredData, writeStoredData, type StoredData } from './storageFormat';
 import { Transaction, type StoreReader } from './transaction';
 
-/** `changedIds` names the entries that were written, not the descendants that they hide or move. */
-export type CommitListener = (changedIds: readonly string[]) => void;
-
 /** One account's records and documents, held in memory and written through to storage. */
 export class RecordStore implements StoreReader {
+  // Each entry is in exactly one of these three maps.
   private readonly syncedEntries = new Map<string, RecordEntry>();
-  private readonly unsyncedEntries = new Map<string, RecordEntry>();
+  private readonly queuedCreates = new Map<string, RecordEntry>();
+  private readonly modifiedEntries = new Map<string, RecordEntry>();
   private readonly index = new InventoryIndex();
-  private readonly listeners = new Set<CommitListener>();
+  private readonly commitEmitter = createEmitter<readonly string[]>();
   private readonly runSerially = createSerialQueue();
   private inventory = this.index.createView();
   private isClosed = false;
@@ -36,13 +36,11 @@ export class RecordStore implements StoreReader {
   /** Returns a new object after each commit that wrote an entry. */
   readonly getInventory = (): Inventory => this.inventory;
 
-  readonly subscribe = (listener: CommitListener): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  /** Reports the ids of the entries that a commit wrote, not the descendants they hide or move. */
+  readonly subscribe = this.commitEmitter.subscribe;
 
   getEntry(id: string): RecordEntry | undefined {
-    return this.syncedEntries.get(id) ?? this.unsyncedEntries.get(id);
+    return this.syncedEntries.get(id) ?? this.queuedCreates.get(id) ?? this.modifiedEntries.get(id);
   }
 
   listEntries(): RecordEntry[] {
@@ -51,7 +49,16 @@ export class RecordStore implements StoreReader {
 
   /** Entries with a change that the server has not acknowledged, or with an open conflict. */
   listUnsyncedEntries(): RecordEntry[] {
-    return Array.from(this.unsyncedEntries.values());
+    return [...this.queuedCreates.values(), ...this.modifiedEntries.values()];
+  }
+
+  countUnsyncedEntries(): number {
+    return this.queuedCreates.size + this.modifiedEntries.size;
+  }
+
+  /** The unsynced entries except queued creates, which are all records of a signed-out user. */
+  listModifiedEntries(): RecordEntry[] {
+    return Array.from(this.modifiedEntries.values());
   }
 
   getDocument<Value>({ key, defaultValue }: StoreDocument<Value>): Value {
@@ -93,8 +100,7 @@ export class RecordStore implements StoreReader {
     });
     if (entryWrites.size > 0) this.inventory = this.index.createView();
 
-    const changedIds = Array.from(entryWrites.keys());
-    this.listeners.forEach((listener) => listener(changedIds));
+    this.commitEmitter.emit(Array.from(entryWrites.keys()));
   }
 
   private buildChangedBuckets(entryWrites: Transaction['entryWrites']): StoredData['buckets'] {
@@ -113,14 +119,20 @@ export class RecordStore implements StoreReader {
   }
 
   private addEntry(entry: RecordEntry): void {
-    (isUnsynced(entry) ? this.unsyncedEntries : this.syncedEntries).set(entry.id, entry);
+    this.selectEntryMap(entry).set(entry.id, entry);
     const record = resolveRecord(entry);
     if (record) this.index.setRecord(record);
   }
 
   private removeEntry(id: string): void {
-    if (this.syncedEntries.delete(id) || this.unsyncedEntries.delete(id)) {
-      this.index.removeRecord(id);
-    }
+    const entry = this.getEntry(id);
+    if (!entry) return;
+    this.selectEntryMap(entry).delete(id);
+    this.index.removeRecord(id);
+  }
+
+  private selectEntryMap(entry: RecordEntry): Map<string, RecordEntry> {
+    if (!isUnsynced(entry)) return this.syncedEntries;
+    return isQueuedCreate(entry) ? this.queuedCreates : this.modifiedEntries;
   }
 }

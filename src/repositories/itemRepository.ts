@@ -1,6 +1,7 @@
 import { InventoryError } from '@/core/errors';
 import { checkInteger } from '@/core/fieldRules';
 import type { ChildRecord, Item, ItemFields } from '@/core/records';
+import { forEachInChunks } from '@/core/scheduling';
 import { hasTag, normalizeTags } from '@/core/tags';
 
 import { assertMovable } from './moves';
@@ -40,24 +41,24 @@ export class ItemRepository {
 
   async addTags(itemIds: readonly string[], tags: readonly string[]): Promise<Undo> {
     const normalizedTags = normalizeTags(tags);
-    const addedTagsById = new Map<string, string[]>();
-    await this.runWrite((writer) => {
-      for (const itemId of itemIds) {
+    const additions: { itemId: string; addedTags: string[] }[] = [];
+    await this.runWrite((writer) =>
+      forEachInChunks(itemIds, (itemId) => {
         const item = writer.requireRecordOfType('item', itemId);
         const addedTags = normalizedTags.filter((tag) => !hasTag(item, tag));
         writer.updateRecord(item, { tags: [...item.tags, ...addedTags] });
-        addedTagsById.set(itemId, addedTags);
-      }
-    });
+        additions.push({ itemId, addedTags });
+      }),
+    );
 
     return () =>
-      this.runWrite((writer) => {
-        addedTagsById.forEach((addedTags, itemId) => {
+      this.runWrite((writer) =>
+        forEachInChunks(additions, ({ itemId, addedTags }) => {
           const item = writer.inventory.getRecordOfType('item', itemId);
           if (!item) return;
           writer.updateRecord(item, { tags: item.tags.filter((tag) => !addedTags.includes(tag)) });
-        });
-      });
+        }),
+      );
   }
 
   /** Moves some but not all pieces into a new item under `parentId`. The photos stay behind. */

@@ -1,5 +1,7 @@
+import { forEachInChunks } from '@/core/scheduling';
+
 import { applyDeletion, revertDeletion } from './deletions';
-import { findMovedRecord, moveRecord } from './moves';
+import { findMovedRecord, moveRecord, type Move } from './moves';
 import type { RunWrite, Undo } from './recordWriter';
 
 export interface DeleteOptions {
@@ -14,20 +16,22 @@ export class RecordRepository {
   /** Moves items and containers. An item whose container also moves stays in that container. */
   async moveRecords(recordIds: readonly string[], parentId: string): Promise<Undo> {
     const movedIds = new Set(recordIds);
-    const moves = await this.runWrite((writer) => {
+    const moves: Move[] = [];
+    await this.runWrite((writer) => {
       writer.addRecentLocation(parentId);
-      return recordIds
-        .map((recordId) => writer.requireRecord(recordId))
-        .filter((record) => record.type !== 'item' || !movedIds.has(record.parentId))
-        .map((record) => moveRecord(writer, record.id, parentId));
+      return forEachInChunks(recordIds, (recordId) => {
+        const record = writer.requireRecord(recordId);
+        if (record.type === 'item' && movedIds.has(record.parentId)) return;
+        moves.push(moveRecord(writer, recordId, parentId));
+      });
     });
 
     return () =>
-      this.runWrite((writer) => {
-        for (const move of moves) {
+      this.runWrite((writer) =>
+        forEachInChunks(moves, (move) => {
           if (findMovedRecord(writer, move)) moveRecord(writer, move.recordId, move.sourceId);
-        }
-      });
+        }),
+      );
   }
 
   async deleteRecords(
