@@ -30,8 +30,11 @@ export interface UpdateHandlers {
 }
 
 export interface SyncApi {
-  /** Also resolves for status 409, whose body reports the conflicts. */
-  pushChanges: (request: PushRequest) => Promise<PushResponse>;
+  /**
+   * Also resolves for status 409, whose body reports the conflicts. `transferByteCount`, the
+   * expected size of the request and its response, extends the timeout.
+   */
+  pushChanges: (request: PushRequest, transferByteCount?: number) => Promise<PushResponse>;
   pullChanges: (query: PullQuery) => Promise<PullResponse>;
   connectToUpdates: (handlers: UpdateHandlers) => Unsubscribe;
   /** Calls `listener` whenever the server answers a request of this account with `share_revoked`. */

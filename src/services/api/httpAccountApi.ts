@@ -4,7 +4,7 @@ import type { AccountApi } from './apiClient';
 import { isApiError } from './apiError';
 import type { ResponseBody, User } from './apiTypes';
 import type { Authorizer } from './authorizer';
-import type { HttpRequest, HttpTransport } from './httpTransport';
+import { getTransferTimeoutMs, type HttpRequest, type HttpTransport } from './httpTransport';
 import { openUpdateSocket } from './updateSocket';
 
 export function createHttpAccountApi(transport: HttpTransport, authorizer: Authorizer): AccountApi {
@@ -43,7 +43,10 @@ export function createHttpAccountApi(transport: HttpTransport, authorizer: Autho
       requestJson({ method: 'POST', url: '/account/entitlement', data: { receipt } }),
     signOut: () => authorizer.signOut(),
 
-    pushChanges: (data) => requestJson({ method: 'POST', url: '/sync/push', data }, [200, 409]),
+    pushChanges(data, transferByteCount = 0) {
+      const timeout = getTransferTimeoutMs(transferByteCount);
+      return requestJson({ method: 'POST', url: '/sync/push', data, timeout }, [200, 409]);
+    },
     pullChanges: (params) => requestJson({ method: 'GET', url: '/sync/pull', params }),
     connectToUpdates(handlers) {
       // A WebSocket hides the status of a refused handshake, so a request refreshes the token first.

@@ -7,6 +7,8 @@ import type { FileUploader } from './fileUploader';
 const REQUEST_TIMEOUT_MS = 10_000;
 /** A photo of up to 10 MB cannot cross a slow mobile link within the request timeout. */
 const PHOTO_TIMEOUT_MS = 120_000;
+/** 32 kbit/s, the slowest link over which a batch must arrive. */
+const MIN_BYTES_PER_MS = 4;
 
 const JSON_MIME_TYPE = 'application/json';
 const JPEG_MIME_TYPE = 'image/jpeg';
@@ -17,6 +19,13 @@ export interface HttpRequest {
   params?: object;
   data?: object;
   headers?: Record<string, string>;
+  /** In milliseconds. */
+  timeout?: number;
+}
+
+/** Android's timeout covers the whole transfer, so a large one needs more than the default. */
+export function getTransferTimeoutMs(byteCount: number): number {
+  return REQUEST_TIMEOUT_MS + Math.ceil(byteCount / MIN_BYTES_PER_MS);
 }
 
 /**

@@ -3,14 +3,15 @@ import type { SyncApi } from '@/services/api/apiClient';
 
 export interface TransferLimits {
   maxBatchChangeCount: number;
+  /** Of the request and its expected response together. */
   maxBatchBytes: number;
   maxPageEntryCount: number;
 }
 
-/** A batch stays well below the server's 1 MB, so that a mobile uplink sends it before the timeout. */
+/** A batch stays well below the server's 1 MB, because a broken transfer repeats all of it. */
 export const DEFAULT_TRANSFER_LIMITS: TransferLimits = {
   maxBatchChangeCount: 500,
-  maxBatchBytes: 250_000,
+  maxBatchBytes: 200_000,
   maxPageEntryCount: 2000,
 };
 

@@ -1,9 +1,9 @@
-import { isApiError } from '@/services/api/apiError';
 import type { PullResponse } from '@/services/api/apiTypes';
 
 import type { SyncContext } from '../syncContext';
 import { checkpointDocument } from '../syncDocuments';
 import { commitRestoredDatabase } from './databaseRestore';
+import { createPageFetcher, type PageFetcher, type PullPosition } from './pageFetcher';
 import { commitPages } from './pages';
 import { completePull } from './pullCompletion';
 
@@ -13,10 +13,6 @@ import { completePull } from './pullCompletion';
  * the total cost linear and still shows the first page at once.
  */
 const COMMIT_GROWTH_FACTOR = 7;
-
-const TIMEOUT_PAGE_SIZE_DIVISOR = 10;
-
-type PullPosition = Partial<Pick<PullResponse, 'cursor' | 'databaseEpoch'>>;
 
 /** Reads all changes after the stored cursor. No batch may be unanswered. */
 export async function pullChanges(context: SyncContext): Promise<void> {
@@ -47,24 +43,6 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     if (!page.hasMore) return completePull(context, page);
     position = page;
   }
-}
-
-type PageFetcher = (position: PullPosition) => Promise<PullResponse>;
-
-/** After a first timeout, the rest of the pull uses smaller pages, which a slow link can deliver. */
-function createPageFetcher({ api, limits }: SyncContext): PageFetcher {
-  const reducedLimit = Math.ceil(limits.maxPageEntryCount / TIMEOUT_PAGE_SIZE_DIVISOR);
-  let limit = limits.maxPageEntryCount;
-
-  return async function fetchPage({ cursor, databaseEpoch }): Promise<PullResponse> {
-    try {
-      return await api.pullChanges({ since: cursor, databaseEpoch, limit });
-    } catch (error) {
-      if (!isApiError(error, 'timeout') || limit === reducedLimit) throw error;
-      limit = reducedLimit;
-      return fetchPage({ cursor, databaseEpoch });
-    }
-  };
 }
 
 /** Stores nothing before the last page, because only the whole database shows what it lost. */

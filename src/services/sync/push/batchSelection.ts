@@ -8,16 +8,10 @@ import {
 } from '@/db/recordEntry';
 import type { RecordStore } from '@/db/recordStore';
 import { BUCKET_COUNT, getBucketIndex } from '@/db/storageFormat';
-import type { Change } from '@/services/api/apiTypes';
 
 import { findWaitingDeleteIds, getPendingParentId, listOutboxEntries } from '../outbox';
 import type { TransferLimits } from '../syncContext';
-
-export interface BatchItem {
-  /** The entry as it is stored while the change is in flight. */
-  entry: RecordEntry;
-  change: Change;
-}
+import { BatchBuilder, type BatchItem } from './batchBuilder';
 
 /** Returns the next batch: creates and edits, parents first, or deletes once none of those is left. */
 export type BatchSelector = () => BatchItem[];
@@ -41,27 +35,22 @@ export function createBatchSelector(store: RecordStore, limits: TransferLimits):
  * server nor in the batch, and stops at an entry that was written since the queue was sorted.
  */
 function takeEdits(store: RecordStore, queue: RecordEntry[], limits: TransferLimits): BatchItem[] {
-  const itemsById = new Map<string, BatchItem>();
-  const encoder = new TextEncoder();
-  let byteCount = 0;
+  const batch = new BatchBuilder(limits);
   let takenCount = 0;
 
   for (const entry of queue) {
-    if (itemsById.size === limits.maxBatchChangeCount || store.getEntry(entry.id) !== entry) break;
+    if (store.getEntry(entry.id) !== entry) break;
     const parentId = getPendingParentId(entry);
     const isParentMissing =
-      parentId !== undefined && isLocalCreate(store.getEntry(parentId)) && !itemsById.has(parentId);
-    if (entry.pending && !isParentMissing) {
-      const item = createItem({ ...entry, pending: undefined }, entry.pending);
-      byteCount += encoder.encode(JSON.stringify(item.change)).length;
-      // The field limits keep a single change far below the server's 1 MB.
-      if (byteCount > limits.maxBatchBytes && itemsById.size > 0) break;
-      itemsById.set(entry.id, item);
-    }
+      parentId !== undefined &&
+      isLocalCreate(store.getEntry(parentId)) &&
+      !batch.hasRecord(parentId);
+    const { pending, ...sentEntry } = entry;
+    if (pending && !isParentMissing && !batch.addItem(createItem(sentEntry, pending))) break;
     takenCount += 1;
   }
   queue.splice(0, takenCount);
-  return Array.from(itemsById.values());
+  return batch.listItems();
 }
 
 function selectDeletes(
@@ -74,11 +63,12 @@ function selectDeletes(
     (entry) =>
       entry.pendingDelete && !entry.pending && !isBlocked(entry) && !waitingIds.has(entry.id),
   );
-  return sortForSending(sendableEntries)
-    .slice(0, limits.maxBatchChangeCount)
-    .map(({ pendingDelete: deletion, ...entry }) =>
-      createItem(entry, { values: { deleted: true }, baseValues: { deleted: false }, deletion }),
-    );
+  const batch = new BatchBuilder(limits);
+  for (const { pendingDelete: deletion, ...entry } of sortForSending(sendableEntries)) {
+    const change = { values: { deleted: true }, baseValues: { deleted: false }, deletion };
+    if (!batch.addItem(createItem(entry, change))) break;
+  }
+  return batch.listItems();
 }
 
 /**

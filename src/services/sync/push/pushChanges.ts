@@ -5,7 +5,8 @@ import type { PushRequest, PushResponse } from '@/services/api/apiTypes';
 import { writeEntry } from '../serverCopies';
 import type { SyncContext } from '../syncContext';
 import { checkpointDocument, inFlightBatchDocument, updateCheckpoint } from '../syncDocuments';
-import { createBatchSelector, type BatchItem } from './batchSelection';
+import { estimateTransferBytes, type BatchItem } from './batchBuilder';
+import { createBatchSelector } from './batchSelection';
 import { applyChangeResult, requeueInFlightChange } from './changeResults';
 
 /**
@@ -21,8 +22,12 @@ export async function pushChanges(context: SyncContext): Promise<void> {
       (await store.commit((transaction) => beginBatch(transaction, selectBatch(), createId)));
     if (!batch) return;
 
+    const transferByteCount = batch.changes.reduce(
+      (sum, change) => sum + estimateTransferBytes(change, store.getEntry(change.recordId)),
+      0,
+    );
     try {
-      const response = await api.pushChanges(batch);
+      const response = await api.pushChanges(batch, transferByteCount);
       await store.commit((transaction) => completeBatch(transaction, response));
     } catch (error) {
       // Resending cannot change these two answers. A batch is superseded if this store was
