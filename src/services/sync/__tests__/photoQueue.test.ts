@@ -72,6 +72,23 @@ describe('uploads', () => {
     expect(getUploads(phone)).toEqual({ [photoId]: 'pending' });
   });
 
+  test('a photo whose connection always breaks does not hold back the others', async () => {
+    const { server, phone, item } = await createScenario();
+    await addPhoto(phone, item.id);
+    await addPhoto(phone, item.id);
+    const { uploadPhoto } = phone.api;
+    let failingId;
+    phone.api.uploadPhoto = async (photoId, path) => {
+      failingId ??= photoId;
+      if (photoId === failingId) throw new ApiError('offline', 'connection reset');
+      await uploadPhoto(photoId, path);
+    };
+
+    await syncRepeatedly(phone);
+
+    expect(server.photoFiles.size).toBe(1);
+  });
+
   test('an upload over quota is not repeated until the plan changes', async () => {
     const { server, userId, phone, photoId, uploadSpy } = await createPhotoScenario();
     uploadSpy.mockRejectedValueOnce(new ApiError('photo_quota_exceeded', 'over quota'));
@@ -94,6 +111,18 @@ describe('downloads', () => {
 
     expect(tablet.photoStore.getPhotoUri(photoId, 'thumbnail')).toBeDefined();
     expect(tablet.photoStore.getPhotoUri(photoId, 'full')).toBeUndefined();
+  });
+
+  test('a download that ends after the services stop leaves no file', async () => {
+    const { phone, tablet, photoId } = await createPhotoScenario();
+    await syncWithPhotos(phone);
+    const stopQueue = tablet.services.photos.start();
+
+    const download = tablet.services.photos.ensurePhoto(photoId, 'full');
+    stopQueue();
+
+    await expect(download).rejects.toMatchObject({ code: 'write_failed' });
+    expect(tablet.photoStore.listPhotoIds()).toEqual([]);
   });
 
   test('a full photo is downloaded once and then kept', async () => {

@@ -1,3 +1,4 @@
+import { StorageError } from '@/db/keyValueStorage';
 import type { PhotoVariant } from '@/services/photos/photoStore';
 
 import { isUploaded } from './photoSelection';
@@ -9,19 +10,19 @@ export class PhotoDownloader {
   /** Server copies whose thumbnail was found, which spares a file system call per photo and sync. */
   private readonly copiesWithThumbnail = new WeakSet<object>();
 
-  constructor(private readonly options: PhotoTransferOptions) {}
+  constructor(
+    private readonly options: PhotoTransferOptions,
+    private readonly isStopped: () => boolean,
+  ) {}
 
   ensurePhoto(photoId: string, variant: PhotoVariant): Promise<void> {
-    const { photoStore, api } = this.options;
+    const { photoStore } = this.options;
     if (photoStore.getPhotoUri(photoId, variant) !== undefined) return Promise.resolve();
 
     const path = photoStore.getPhotoPath(photoId, variant);
     const download =
       this.activeDownloads.get(path) ??
-      api
-        .downloadPhoto(photoId, variant)
-        .then((bytes) => photoStore.writePhoto(photoId, variant, bytes))
-        .finally(() => this.activeDownloads.delete(path));
+      this.downloadPhoto(photoId, variant).finally(() => this.activeDownloads.delete(path));
     this.activeDownloads.set(path, download);
     return download;
   }
@@ -35,5 +36,15 @@ export class PhotoDownloader {
       else this.copiesWithThumbnail.add(photo);
     }
     return missingIds;
+  }
+
+  private async downloadPhoto(photoId: string, variant: PhotoVariant): Promise<void> {
+    const { photoStore, api } = this.options;
+    const bytes = await api.downloadPhoto(photoId, variant);
+    // A sign-out during the download may have removed the account's files from this device.
+    if (this.isStopped()) {
+      throw new StorageError('write_failed', `photo ${photoId} arrived after the queue stopped`);
+    }
+    await photoStore.writePhoto(photoId, variant, bytes);
   }
 }

@@ -33,10 +33,10 @@ export interface PhotoQueue {
 
 export function createPhotoQueue(options: PhotoTransferOptions): PhotoQueue {
   const { store } = options;
-  const uploader = new PhotoUploader(options);
-  const downloader = new PhotoDownloader(options);
-  const state = createStore<PhotoQueueState>(() => ({ uploads: {} }));
   let isStopped = false;
+  const uploader = new PhotoUploader(options);
+  const downloader = new PhotoDownloader(options, () => isStopped);
+  const state = createStore<PhotoQueueState>(() => ({ uploads: {} }));
 
   function refreshState(): void {
     const uploads = uploader.getUploadStates();
@@ -54,7 +54,7 @@ export function createPhotoQueue(options: PhotoTransferOptions): PhotoQueue {
   }
 
   async function uploadPendingPhotos(): Promise<void> {
-    for (const photoId of Object.keys(state.getState().uploads)) {
+    for (const photoId of uploader.sortForUpload(Object.keys(state.getState().uploads))) {
       if (isStopped) return;
       if (state.getState().uploads[photoId] !== 'pending') continue;
       const result = await uploader.uploadPhoto(photoId);

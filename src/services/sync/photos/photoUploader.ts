@@ -24,6 +24,7 @@ export interface PhotoTransferOptions {
  * or a database restore. Failures are held in memory only, so a restart tries again.
  */
 export class PhotoUploader {
+  private readonly attemptCounts = new Map<string, number>();
   private readonly failureCounts = new Map<string, number>();
   /** The usage fingerprint under which the server refused each photo as over quota. */
   private readonly quotaRefusals = new Map<string, string>();
@@ -42,6 +43,13 @@ export class PhotoUploader {
     );
   }
 
+  /** Fewest attempts first, so that a photo which always breaks the connection blocks no other. */
+  sortForUpload(photoIds: readonly string[]): string[] {
+    return [...photoIds].sort(
+      (left, right) => this.getAttemptCount(left) - this.getAttemptCount(right),
+    );
+  }
+
   resetFailures(): void {
     this.failureCounts.clear();
     this.quotaRefusals.clear();
@@ -56,6 +64,7 @@ export class PhotoUploader {
     const server = store.getEntry(photoId)?.server;
     if (!server) return 'pending';
 
+    this.attemptCounts.set(photoId, this.getAttemptCount(photoId) + 1);
     try {
       await api.uploadPhoto(photoId, photoStore.getPhotoPath(photoId, 'full'));
       this.uploadedCopies.add(server);
@@ -82,6 +91,10 @@ export class PhotoUploader {
       store.getEntry(photoId)?.rejectionReason === 'plan_limit';
     if (isOverQuota) return 'over_quota';
     return this.getFailureCount(photoId) >= MAX_UPLOAD_ATTEMPTS ? 'failed' : 'pending';
+  }
+
+  private getAttemptCount(photoId: string): number {
+    return this.attemptCounts.get(photoId) ?? 0;
   }
 
   private getFailureCount(photoId: string): number {
