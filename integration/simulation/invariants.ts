@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { pickRecordFields } from '@/core/recordFields';
 import { purgeLocalTombstones } from '@/db/localTombstones';
 import type { RecordStore } from '@/db/recordStore';
 import type { TestDevice } from '@/testing/createTestDevice';
@@ -38,9 +39,27 @@ export async function restartClient(client: Client) {
   }
 }
 
-export function assertNoSelfConflict({ device, hasReceivedRejection }: Client) {
+function assertNoSelfConflict({ device, hasReceivedRejection }: Client) {
   const card = device.listCards().find(({ kind }) => kind === 'field' || !hasReceivedRejection);
   if (card) throw new InvariantError('no self-conflict', `a lone device shows card ${card.key}`);
+}
+
+/** Unlike the ledger, this notices the loss of a value that the user replaced and later restored. */
+function assertRecordsUnchanged({ device, savedRecords }: Client) {
+  for (const expectedRecord of savedRecords.map(pickRecordFields)) {
+    const record = device.store.getInventory().getStoredRecord(expectedRecord.id);
+    if (record && !isEqual(pickRecordFields(record), expectedRecord)) {
+      const values = JSON.stringify({ record, expectedRecord });
+      throw new InvariantError('nothing dropped', `sync changed a lone device's record: ${values}`);
+    }
+  }
+}
+
+/** Does nothing in a schedule with several devices. */
+export function assertLoneDeviceInvariants({ clients }: SimulationState) {
+  if (clients.length > 1) return;
+  assertNoSelfConflict(clients[0]);
+  assertRecordsUnchanged(clients[0]);
 }
 
 function listReviewableKeys(device: TestDevice) {

@@ -7,8 +7,8 @@ import type { Backend } from '../support/backend';
 import { deliverDelayedRequest, injectNetworkFaults } from './faultyNetwork';
 import {
   assertConvergent,
+  assertLoneDeviceInvariants,
   assertNoBlocking,
-  assertNoSelfConflict,
   assertNothingDropped,
   InvariantError,
   restartClient,
@@ -29,11 +29,15 @@ const STEP_WEIGHTS = {
   changePlan: 3,
   purge: 3,
 };
-const LONE_DEVICE_PERCENTAGE = 25;
 const WRITE_FAILURE_PERCENTAGE = 2;
 const MAX_CLOCK_ERROR_MS = 2 ** 31;
 const MAX_ROUND_COUNT = 30;
 const INJECTED_ERROR_CODES = ['offline', 'write_failed'];
+
+/** Every fourth schedule has one device. The others have three, an editor and a viewer. */
+export function hasLoneDevice(seed: number) {
+  return seed % 4 === 0;
+}
 
 /** Runs the schedule that `seed` determines, and rejects if it violates an invariant. */
 export async function runSchedule(backend: Backend, seed: number) {
@@ -49,7 +53,8 @@ export async function runSchedule(backend: Backend, seed: number) {
     eventLog: [],
   };
   try {
-    await createClients(state);
+    await addFirstClient(state);
+    if (!hasLoneDevice(seed)) await addOtherClients(state);
     state.hasFaults = true;
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) await runStep(state);
     state.hasFaults = false;
@@ -80,6 +85,7 @@ async function addClient(state: SimulationState, name: string, account: Account)
     account,
     device,
     undoStack: [],
+    savedRecords: [],
     isSyncing: false,
     hasReceivedRejection: false,
   };
@@ -93,7 +99,7 @@ async function addClient(state: SimulationState, name: string, account: Account)
   return client;
 }
 
-async function createClients(state: SimulationState) {
+async function addFirstClient(state: SimulationState) {
   const firstClient = await addClient(state, 'owner-1', state.owner);
   const actions = new UserActions(state, firstClient);
   await actions.createUnit();
@@ -101,8 +107,9 @@ async function createClients(state: SimulationState) {
     await actions.createChild(type);
   }
   await firstClient.device.sync();
-  if (state.random.drawBoolean(LONE_DEVICE_PERCENTAGE)) return;
+}
 
+async function addOtherClients(state: SimulationState) {
   await addClient(state, 'owner-2', state.owner);
   await addClient(state, 'owner-3', state.owner);
   for (const [name, access] of [
@@ -126,8 +133,8 @@ async function runStep(state: SimulationState, client = state.random.pickValue(s
     changePlan: () => changePlan(state),
     purge: () => purgeRecords(state),
   };
+  assertLoneDeviceInvariants(state);
   await steps[state.random.pickWeightedKey(STEP_WEIGHTS)]();
-  if (state.clients.length === 1) assertNoSelfConflict(client);
 }
 
 async function runUserAction(state: SimulationState, client: Client) {
@@ -137,6 +144,7 @@ async function runUserAction(state: SimulationState, client: Client) {
     if (!(error instanceof InventoryError || error instanceof StorageError)) throw error;
     state.eventLog.push(`${client.name} save refused: ${error.code}`);
   }
+  client.savedRecords = client.device.store.getInventory().listStoredRecords();
 }
 
 async function syncClient({ eventLog }: SimulationState, client: Client) {
@@ -164,7 +172,8 @@ async function syncUntilStable({ clients, eventLog }: SimulationState) {
 async function verifyFinalState(state: SimulationState) {
   await syncUntilStable(state);
   while (state.delayedRequests.length > 0) await deliverDelayedRequest(state);
-  if (state.clients.length === 1) assertNoSelfConflict(state.clients[0]);
+  await state.clients[0].device.sync();
+  assertLoneDeviceInvariants(state);
   await assertNothingDropped(state);
   for (const client of state.clients) await assertNoBlocking(client);
 

@@ -1,3 +1,4 @@
+import type { InventoryRecord } from '@/core/records';
 import type { Undo } from '@/repositories/recordWriter';
 import type { AccountApi } from '@/services/api/apiClient';
 import type { ShareAccess, User } from '@/services/api/apiTypes';
@@ -23,6 +24,8 @@ export interface Client {
   account: Account;
   device: TestDevice;
   undoStack: Undo[];
+  /** What the device stored after its user's last action. */
+  savedRecords: readonly InventoryRecord[];
   isSyncing: boolean;
   hasReceivedRejection: boolean;
 }

@@ -8,7 +8,8 @@ import type { Client, SimulationState } from './simulationState';
 export const USER_ACTION_WEIGHTS = {
   createUnit: 2,
   createChild: 8,
-  editRecord: 16,
+  editRecord: 14,
+  toggleQuantity: 5,
   moveRecord: 8,
   deleteRecord: 5,
   undoAction: 4,
@@ -62,6 +63,16 @@ export class UserActions {
         { original: record, values: { ...record, ...values } },
       ]);
     });
+  }
+
+  /** Returns to earlier values, on which a repeated batch could apply a second time. */
+  async toggleQuantity() {
+    const item = this.pickEditableRecord(['item']);
+    if (!item) return;
+    const quantity = item.quantity === 1 ? 2 : 1;
+    await this.trackSave(`set quantity of ${item.id} to ${quantity}`, () =>
+      this.device.editItem(item.id, { quantity }),
+    );
   }
 
   async moveRecord() {
