@@ -40,7 +40,7 @@ export function SessionProvider({ sessionManager, children }: SessionProviderPro
   useEffect(
     () =>
       sessionManager.state.subscribe((state, previousState) => {
-        if (state.database !== previousState.database) queryClient.clear();
+        if (state.account !== previousState.account) queryClient.clear();
       }),
     [queryClient, sessionManager],
   );

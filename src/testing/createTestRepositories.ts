@@ -6,8 +6,6 @@ import { MemoryStorage } from './memoryStorage';
 import { testGenerators } from './recordBuilders';
 import { seedStore, type StoreSeed } from './seedStore';
 
-export { seedStore };
-
 export function buildGrant(unitId: string, overrides: Partial<UnitGrant> = {}): UnitGrant {
   return {
     unitId,

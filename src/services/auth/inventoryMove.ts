@@ -1,4 +1,5 @@
 import type { PersistedStore } from '@/services/device/persistedStore';
+import type { FileStore } from '@/services/files/fileStore';
 import { copyMissingPhotos } from '@/services/photos/photoStore';
 import type { Services } from '@/services/services';
 
@@ -20,6 +21,19 @@ async function copyContents(source: LocalDatabase, destination: LocalDatabase): 
   });
   // Until the commit, sync could delete a copy that an earlier attempt had left without a record.
   await copyMissingPhotos(source.photoStore, destination.photoStore);
+}
+
+async function copyFiles(
+  fileStore: FileStore,
+  sourceDirectory: string,
+  destinationDirectory: string,
+): Promise<void> {
+  for (const fileName of fileStore.listFileNames(sourceDirectory)) {
+    await fileStore.copyFile(
+      `${sourceDirectory}/${fileName}`,
+      `${destinationDirectory}/${fileName}`,
+    );
+  }
 }
 
 /**
@@ -46,6 +60,7 @@ export async function runInventoryMove(
     throw error;
   }
 
+  await copyFiles(services.fileStore, source.captureDirectory, destination.captureDirectory);
   await removeDatabase(services, SIGNED_OUT_DATABASE_ID);
   await storedSession.saveState({ isMovePending: false });
 }

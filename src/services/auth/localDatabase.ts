@@ -3,13 +3,16 @@ import { createRepositories, type Repositories } from '@/repositories/repositori
 import { createPhotoStore, type PhotoStore } from '@/services/photos/photoStore';
 import type { Services } from '@/services/services';
 
-/** The id of every other database is the user id of its account. */
+/** The id of every other database is the user id that its account had at the first sign-in. */
 export const SIGNED_OUT_DATABASE_ID = 'signed-out';
 
 /** Everything that this device stores for one account, or for the signed-out state. */
 export interface LocalDatabase {
+  id: string;
   /** The FileStore directory that holds all of the database's files. */
   directory: string;
+  /** Holds camera pictures until they are compressed into photos. */
+  captureDirectory: string;
   store: RecordStore;
   repositories: Repositories;
   photoStore: PhotoStore;
@@ -28,7 +31,9 @@ export async function openDatabase(services: Services, databaseId: string): Prom
   const directory = getDirectory(databaseId);
   const store = await RecordStore.open(services.openStorage(getStorageName(databaseId)));
   return {
+    id: databaseId,
     directory,
+    captureDirectory: `${directory}/captures`,
     store,
     repositories: createRepositories({
       store,

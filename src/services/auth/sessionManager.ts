@@ -3,10 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSerialQueue } from '@/core/serialQueue';
 import { planDocument } from '@/db/documents';
 import { purgeLocalTombstones } from '@/db/localTombstones';
-import type { Session } from '@/services/api/apiTypes';
+import { omitFields } from '@/db/recordEntry';
+import type { Session, User } from '@/services/api/apiTypes';
 import type { PersistedStore } from '@/services/device/persistedStore';
 import { TEMPORARY_DIRECTORY } from '@/services/files/fileStore';
 import type { Services } from '@/services/services';
+import { resetDeviceId } from '@/services/sync';
 
 import { createAccountServices, type AccountServices } from './accountServices';
 import { runInventoryMove } from './inventoryMove';
@@ -17,7 +19,12 @@ import {
   SIGNED_OUT_DATABASE_ID,
   type LocalDatabase,
 } from './localDatabase';
-import { openStoredSession, type Account, type StoredSession } from './storedSession';
+import {
+  getDatabaseId,
+  openStoredSession,
+  type Account,
+  type StoredSession,
+} from './storedSession';
 
 export interface SessionState {
   account: Account | undefined;
@@ -56,7 +63,7 @@ export class SessionManager {
   static async open(services: Services): Promise<SessionManager> {
     const storedSession = await openStoredSession(services);
     const { account } = storedSession.getState();
-    const database = await openDatabase(services, account?.id ?? SIGNED_OUT_DATABASE_ID);
+    const database = await openDatabase(services, getDatabaseId(storedSession.getState()));
     const manager = new SessionManager(services, storedSession, database);
 
     const { fileStore } = services;
@@ -100,24 +107,26 @@ export class SessionManager {
       }
 
       await this.completePendingMove();
-      const database = await openDatabase(this.services, user.id);
-      await database.store.commit((transaction) =>
-        transaction.setDocument(planDocument, user.plan),
-      );
-      await this.switchDatabase(database, { account: { id: user.id, email: user.email } });
+      await this.switchToAccount(user);
     });
   }
 
   /** Works offline. The account's data stays on the device unless `shouldRemoveData` is set. */
   signOut({ shouldRemoveData }: { shouldRemoveData: boolean }): Promise<void> {
     return this.runSerially(async () => {
-      const { account, accountServices } = this.state.getState();
+      const { account, accountServices, database } = this.state.getState();
       if (!account || !accountServices) return;
 
       await this.completePendingMove();
-      const database = await openDatabase(this.services, SIGNED_OUT_DATABASE_ID);
-      const pendingRemovalId = shouldRemoveData ? account.id : null;
-      await this.switchDatabase(database, { account: null, pendingRemovalId });
+      const { databaseIdsByEmail } = this.storedSession.getState();
+      const removal = {
+        pendingRemovalId: database.id,
+        databaseIdsByEmail: omitFields(databaseIdsByEmail, [account.email]),
+      };
+      await this.switchDatabase(await openDatabase(this.services, SIGNED_OUT_DATABASE_ID), {
+        account: null,
+        ...(shouldRemoveData && removal),
+      });
 
       void tolerateFailure('Revoking the refresh token', accountServices.api.signOut());
       await this.completePendingRemoval();
@@ -158,9 +167,15 @@ export class SessionManager {
     });
   }
 
-  /** A phone that was restored from a backup has the account's data but not its tokens. */
+  /**
+   * A phone that was restored from a backup has the account's data but not its tokens. The phone
+   * that made the backup may still be in use, and their writes conflict only under different ids.
+   */
   private async expireSessionWithoutTokens(userId: string): Promise<void> {
-    if (!(await this.services.tokenStore.getTokens(userId))) await this.markSessionExpired(userId);
+    const { isExpired, database } = this.state.getState();
+    if (isExpired || (await this.services.tokenStore.getTokens(userId))) return;
+    await this.markSessionExpired(userId);
+    await database.store.commit(resetDeviceId);
   }
 
   /** Precedes every change of account, so that no two accounts receive the same records. */
@@ -176,6 +191,21 @@ export class SessionManager {
     await this.storedSession.saveState({ pendingRemovalId: null });
   }
 
+  private async switchToAccount({ id, email, plan }: User): Promise<void> {
+    const account = { id, email };
+    const session = this.storedSession.getState();
+    const databaseId = getDatabaseId({ ...session, account });
+    const currentDatabase = this.state.getState().database;
+    const database =
+      databaseId === currentDatabase.id
+        ? currentDatabase
+        : await openDatabase(this.services, databaseId);
+
+    await database.store.commit((transaction) => transaction.setDocument(planDocument, plan));
+    const databaseIdsByEmail = { ...session.databaseIdsByEmail, [email]: databaseId };
+    await this.switchDatabase(database, { account, databaseIdsByEmail });
+  }
+
   private async switchDatabase(
     database: LocalDatabase,
     changes: Partial<StoredSession>,
@@ -183,6 +213,6 @@ export class SessionManager {
     await this.storedSession.saveState({ ...changes, isExpired: false });
     const previousStore = this.state.getState().database.store;
     this.state.setState(buildSessionState(this.services, this.storedSession.getState(), database));
-    await previousStore.close();
+    if (previousStore !== database.store) await previousStore.close();
   }
 }

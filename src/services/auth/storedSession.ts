@@ -1,6 +1,8 @@
 import { openPersistedStore, type PersistedStore } from '@/services/device/persistedStore';
 import type { Services } from '@/services/services';
 
+import { SIGNED_OUT_DATABASE_ID } from './localDatabase';
+
 export interface Account {
   id: string;
   email: string;
@@ -12,19 +14,26 @@ export interface Account {
  */
 export interface StoredSession {
   account: Account | null;
+  /** An address keeps its database when the server loses its account and assigns a new user id. */
+  databaseIdsByEmail: Record<string, string>;
   /** The server refused the account's tokens. Its local data stays in use. */
   isExpired: boolean;
   /** The signed-out inventory is being moved into `account`. */
   isMovePending: boolean;
-  /** The user id whose database is being removed from this device. */
+  /** The id of the database that is being removed from this device. */
   pendingRemovalId: string | null;
 }
 
 export function openStoredSession(services: Services): Promise<PersistedStore<StoredSession>> {
   return openPersistedStore<StoredSession>(services, 'session', {
     account: null,
+    databaseIdsByEmail: {},
     isExpired: false,
     isMovePending: false,
     pendingRemovalId: null,
   });
+}
+
+export function getDatabaseId({ account, databaseIdsByEmail }: StoredSession): string {
+  return account ? (databaseIdsByEmail[account.email] ?? account.id) : SIGNED_OUT_DATABASE_ID;
 }

@@ -23,4 +23,5 @@ export {
   type UnsyncedChange,
   type UnsyncedReason,
 } from './review/unsyncedChanges';
+export { resetDeviceId } from './syncDocuments';
 export { createSyncServices, type SyncServices, type SyncServicesOptions } from './syncServices';

@@ -28,6 +28,11 @@ export function updateCheckpoint(transaction: Transaction, values: SyncCheckpoin
   transaction.setDocument(checkpointDocument, { ...checkpoint, ...values });
 }
 
+/** The next batch creates a new id. */
+export function resetDeviceId(transaction: Transaction): void {
+  updateCheckpoint(transaction, { deviceId: undefined });
+}
+
 /** Whether another account owns the unit. */
 export function isSharedUnit(reader: StoreReader, unitId: string): boolean {
   const grant = reader.getDocument(unitGrantsDocument)[unitId];

@@ -136,6 +136,16 @@ describe('moveSignedOutInventory', () => {
     expect(readInventory(manager)).toEqual(EMPTY_INVENTORY);
   });
 
+  test('moves the pictures that are not yet photos', async () => {
+    const { services, manager } = await openDevice();
+    const bytes = new Uint8Array([1]);
+    await services.fileStore.writeFile('accounts/signed-out/captures/item.jpg', bytes);
+
+    await signInAndMove(manager);
+
+    expect(await services.fileStore.readFile('accounts/ann/captures/item.jpg')).toEqual(bytes);
+  });
+
   test('succeeds on a second attempt after any write failed', async () => {
     expect.hasAssertions();
     for await (const { manager } of failEveryWrite(signInAndMove)) {

@@ -71,6 +71,37 @@ test('a device that is behind the dump takes the restored value', async () => {
   expect(tablet.getState().status).toBe('idle');
 });
 
+test('a device that is behind the dump does not revert a move to another unit', async () => {
+  const scenario = await createScenario();
+  const { server, phone, tablet, item } = scenario;
+  const otherUnit = buildUnit();
+  await phone.addRecords(otherUnit);
+  await phone.moveRecord(item.id, otherUnit.id);
+  await phone.sync();
+
+  server.dumpDatabase()();
+  await tablet.sync();
+
+  expect(await readServerRecord(scenario, item.id)).toMatchObject({ parentId: otherUnit.id });
+});
+
+test('an edit on a deleted card survives the loss of the deleted record', async () => {
+  const scenario = await createScenario();
+  const { server, phone, tablet, unit } = scenario;
+  const restoreDatabase = server.dumpDatabase();
+  const lostItem = buildItem(unit.id);
+  await phone.addRecords(lostItem);
+  await syncInOrder(phone, tablet);
+  await tablet.deleteRecord(lostItem.id);
+  await phone.editItem(lostItem.id, { notes: 'undecided' });
+  await syncInOrder(tablet, phone);
+
+  restoreDatabase();
+  await phone.sync();
+
+  expect(await readServerRecord(scenario, lostItem.id)).toMatchObject({ notes: 'undecided' });
+});
+
 test('a lost value conflicts with one that was written since the restore', async () => {
   const { server, phone, tablet, item } = await createScenario();
   const restoreDatabase = server.dumpDatabase();

@@ -54,14 +54,24 @@ test('a pull of 50 pages rewrites the store at most three times', async () => {
   expect(commitSizes).toEqual([1, 7, 42]);
 });
 
-test('a page that times out is requested again with a smaller limit', async () => {
-  const { phone } = await createScenario();
-  const pullSpy = jest.spyOn(phone.api, 'pullChanges');
+test('after a timeout, pages grow again from one entry', async () => {
+  const { server, userId } = await createScenario();
+  const newDevice = await createTestDevice(server, userId);
+  const pullSpy = jest.spyOn(newDevice.api, 'pullChanges');
   pullSpy.mockRejectedValueOnce(new ApiError('timeout', 'slow link'));
 
-  await phone.sync();
+  await newDevice.sync();
 
-  expect(pullSpy.mock.calls.map(([query]) => query.limit)).toEqual([2000, 200]);
+  expect(pullSpy.mock.calls.map(([query]) => query.limit)).toEqual([2000, 1, 4]);
+});
+
+test('a pull ends as offline when a page of one entry times out', async () => {
+  const { phone } = await createScenario();
+  const pullSpy = jest.spyOn(phone.api, 'pullChanges');
+  pullSpy.mockRejectedValue(new ApiError('timeout', 'no response'));
+
+  expect(await phone.trySync()).toMatchObject({ status: 'offline' });
+  expect(pullSpy).toHaveBeenCalledTimes(2);
 });
 
 test('a delete after an incomplete pull conflicts with the edit that was not pulled', async () => {
@@ -125,11 +135,27 @@ test('a purged unit leaves only the unsent edit behind', async () => {
   ]);
 });
 
-test('an own unit that the server neither lists nor reports as purged is kept', async () => {
-  const { server, phone, item } = await createScenario();
-  server.database.tables.records = {};
+describe('an own unit that the server neither lists nor reports as purged', () => {
+  async function loseUnit() {
+    const scenario = await createScenario();
+    scenario.server.database.tables.records = {};
+    await scenario.phone.sync();
+    return scenario;
+  }
 
-  await phone.sync();
+  test('is kept and listed under "Not synced"', async () => {
+    const { phone, unit, item } = await loseUnit();
 
-  expect(phone.getRecord(item.id)).toBeDefined();
+    expect(phone.getRecord(item.id)).toBeDefined();
+    expect(phone.listUnsynced()).toMatchObject([{ recordId: unit.id, dependentCount: 4 }]);
+  });
+
+  test('is sent with its contents after Retry', async () => {
+    const { server, phone, unit } = await loseUnit();
+
+    await phone.services.unsynced.retryChange(unit.id);
+    await phone.sync();
+
+    expect(server.database.listRows()).toHaveLength(5);
+  });
 });

@@ -5,9 +5,7 @@ import { forEachInChunks } from '@/core/scheduling';
 import { unitGrantsDocument } from '@/db/documents';
 import {
   coalesceChanges,
-  createLocalEntry,
   omitChangedFields,
-  resolveRecord,
   toFieldValues,
   type PendingDelete,
   type RecordEntry,
@@ -19,6 +17,7 @@ import type { PullResponse } from '@/services/api/apiTypes';
 import { requeueInFlightChange } from '../push/changeResults';
 import type { SyncContext } from '../syncContext';
 import { isSharedUnit } from '../syncDocuments';
+import { createEntryRecreator } from './lostRecords';
 import { applyPage } from './pages';
 
 /** The last write of a unit that the restored backup contains. */
@@ -47,6 +46,7 @@ export function commitRestoredDatabase(
   );
   const restorePoints = findRestorePoints(records, epochStartTime);
   const deletedAt = getCurrentDate().toISOString();
+  const recreateEntry = createEntryRecreator(context);
 
   function recoverEntry(entry: RecordEntry, previous: ServerRecord): RecordEntry {
     const { time, version } = restorePoints.get(previous.unitId) ?? EMPTY_RESTORE_POINT;
@@ -57,11 +57,14 @@ export function commitRestoredDatabase(
         return entry;
       // Sending another account's unit as a create would make this account its owner.
       const rejectionReason = isSharedUnit(store, entry.id) ? 'not_found' : undefined;
-      return { ...recreateEntry(entry, previous, deletion), rejectionReason };
+      return { ...recreateEntry(entry, previous, version), rejectionReason };
     }
     const rebased = limitBaseVersion(entry, version);
-    if (Date.parse(previous.updatedAt) <= time) return rebased;
-    const isWrittenSinceRestore = Date.parse(restored.updatedAt) >= epochStartTime;
+    const restoredTime = Date.parse(restored.updatedAt);
+    const isWrittenSinceRestore = restoredTime >= epochStartTime;
+    // A later write hides the record's time in the backup, and its unit's last write stands in.
+    const backupTime = isWrittenSinceRestore ? time : restoredTime;
+    if (Date.parse(previous.updatedAt) <= backupTime) return rebased;
     return requeueLostWrite(rebased, { previous, restored, deletion, isWrittenSinceRestore });
   }
 
@@ -86,16 +89,6 @@ function findRestorePoints(
     if (isLater && time < epochStartTime) restorePoints.set(unitId, { time, version });
   }
   return restorePoints;
-}
-
-function recreateEntry(
-  entry: RecordEntry,
-  previous: ServerRecord,
-  deletion: PendingDelete,
-): RecordEntry {
-  const record = pickRecordFields(resolveRecord(entry) ?? previous);
-  const pendingDelete = record.deleted ? deletion : undefined;
-  return { ...createLocalEntry({ ...record, deleted: false }), pendingDelete };
 }
 
 /** The server reuses the versions after the restore point, so a delete must not vouch for them. */

@@ -9,13 +9,14 @@ import { getPendingParentId } from '../outbox';
 import { listServerPath } from '../serverCopies';
 import type { SyncContext } from '../syncContext';
 import { checkpointDocument, isSharedUnit, updateCheckpoint } from '../syncDocuments';
+import { createEntryRecreator } from './lostRecords';
 import { removeServerCopy } from './removals';
 
 /** Applies the rules that need the server's whole state. Every pull repeats them. */
 export function completePull(context: SyncContext, lastPage: PullResponse): Promise<void> {
   const { store, getCurrentDate } = context;
   return store.commit((transaction) => {
-    removeUnlistedUnits(transaction, context, lastPage);
+    detachUnlistedUnits(transaction, context, lastPage);
     replaceGrants(transaction, lastPage);
     transaction.setDocument(planDocument, lastPage.plan);
 
@@ -34,20 +35,28 @@ export function completePull(context: SyncContext, lastPage: PullResponse): Prom
   });
 }
 
-/** A unit of this account is removed only if the server reports it as purged. */
-function removeUnlistedUnits(
+/**
+ * A unit of this account is removed only if the server reports it as purged. Otherwise this device
+ * may hold its only copy, which goes to "Not synced".
+ */
+function detachUnlistedUnits(
   transaction: Transaction,
   context: SyncContext,
   { unitVersions, purgedUnitIds }: PullResponse,
 ): void {
   const { store } = context;
   const listedUnitIds = new Set(unitVersions.map(({ unitId }) => unitId));
-  for (const { id: recordId, server } of store.listEntries()) {
+  const recreateEntry = createEntryRecreator(context);
+  for (const entry of store.listEntries()) {
+    const { id: recordId, server } = entry;
     if (!server || listedUnitIds.has(server.unitId)) continue;
     if (purgedUnitIds.includes(server.unitId)) {
       removeServerCopy(transaction, context, { recordId, cause: 'removal' });
     } else if (isSharedUnit(store, server.unitId) || !store.getEntry(server.unitId)?.server) {
       removeServerCopy(transaction, context, { recordId, cause: 'revocation' });
+    } else {
+      const rejectionReason = server.type === 'unit' ? 'not_found' : undefined;
+      transaction.setEntry({ ...recreateEntry(entry, server, 0), rejectionReason });
     }
   }
 }
