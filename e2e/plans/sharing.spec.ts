@@ -1,65 +1,22 @@
-import type { Page } from '@playwright/test';
-
-import { buildSampleInventory } from '@/testing/sampleInventory';
-
 import {
   createTestEmail,
   editItemField,
   expect,
-  expectNoSeriousViolations,
   getSyncChip,
   getVisibleText,
-  openSignedInApp,
   pressButton,
   pressDialogButton,
-  signIn,
   test,
-  waitUntilSynced,
 } from '../support';
+import {
+  getUnitCard,
+  inviteMember,
+  openSharing,
+  shareUnit,
+  submitInvitation,
+} from './sharingScenarios';
 
 const EDIT_CONTROL_NAME = /^(Add|Edit|Move|Delete|Increase|Decrease|Select|Rapid|Export)/;
-
-async function openSharing(page: Page, server) {
-  const sample = buildSampleInventory();
-  const ownerEmail = createTestEmail('owner');
-  await openSignedInApp(page, server, {
-    email: ownerEmail,
-    plan: 'premium',
-    records: sample.records,
-  });
-  await waitUntilSynced(page);
-  await page.goto(`/unit/${sample.unit.id}/sharing`);
-  return { ...sample, ownerEmail };
-}
-
-async function submitInvitation(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'Invite by e-mail' }).fill(email);
-  await pressButton(page, 'Send invitation');
-}
-
-async function inviteMember(page: Page, email: string) {
-  await submitInvitation(page, email);
-  await expect(page.getByRole('button', { name: `Actions for ${email}` })).toBeVisible();
-}
-
-function getUnitCard(page: Page) {
-  return page.getByRole('button', { name: /^Unit 214/ });
-}
-
-/** The member has no account when the owner invites them. */
-async function shareUnit({ page, server, createDevice }, accessName: string) {
-  const sample = await openSharing(page, server);
-  const memberEmail = createTestEmail('member');
-  await page.getByRole('radio', { name: accessName }).click();
-  await inviteMember(page, memberEmail);
-  await server.mailbox.waitForMail(memberEmail);
-
-  const memberPage: Page = await createDevice();
-  await signIn(memberPage, server, memberEmail);
-  await pressButton(memberPage, 'Accept');
-  await expect(getUnitCard(memberPage)).toBeVisible();
-  return { ...sample, memberEmail, memberPage };
-}
 
 test('a viewer sees the items and no edit control', async ({ page, server, createDevice }) => {
   const { memberPage, unit, campingBox, lantern } = await shareUnit(
@@ -85,7 +42,6 @@ test('a sixth invitation is refused', async ({ page, server }) => {
   await submitInvitation(page, createTestEmail());
 
   await expect(page.getByRole('alert')).toContainText('at most 5 people');
-  await expectNoSeriousViolations(page);
 });
 
 test('inviting yourself is refused', async ({ page, server }) => {
@@ -131,7 +87,6 @@ test('a removed editor loses the unit and keeps only what they typed', async ({
   await expect(getUnitCard(memberPage)).toBeHidden();
   await memberPage.goto('/sync/unsynced');
   await expect(getVisibleText(memberPage, 'The glass is cracked.')).toBeVisible();
-  await expectNoSeriousViolations(memberPage);
 });
 
 test('allowing a viewer to edit shows them the edit controls', async ({

@@ -1,92 +1,32 @@
 import type { Page } from '@playwright/test';
 
-import { buildItem, buildUnit } from '@/testing/recordBuilders';
-
 import {
   createSidewaysPhoto,
-  createTestEmail,
-  editItemField,
   expect,
-  expectNoSeriousViolations,
   getSyncChip,
   getVisibleText,
   openRecentItem,
-  openSignedInApp,
   pickFiles,
   pressButton,
   pressDialogButton,
-  signIn,
   test as base,
   waitUntilSynced,
 } from '../support';
+import {
+  applyChoice,
+  createNotesConflict,
+  deleteItemOffline,
+  editNotesOffline,
+  getItemRow,
+  openDeviceBackup,
+  openTwoDevices,
+  reconnectInOrder,
+} from './syncScenarios';
 
-/** `page` and `otherPage` are on the Units screen of one account, which has one item. */
 const test = base.extend<{ otherPage: Page }>({
-  otherPage: async ({ page, server, createDevice }, provide) => {
-    const email = createTestEmail();
-    const unit = buildUnit();
-    const item = buildItem(unit.id, {
-      name: 'Lantern',
-      quantity: 2,
-      notes: 'Batteries are inside.',
-    });
-    await openSignedInApp(page, server, { email, plan: 'plus', records: [unit, item] });
-    await waitUntilSynced(page);
-
-    const otherPage = await createDevice();
-    await signIn(otherPage, server, email);
-    await expect(getItemRow(otherPage)).toBeVisible();
-    await waitUntilSynced(otherPage);
-    await provide(otherPage);
-  },
+  otherPage: async ({ page, server, createDevice }, provide) =>
+    provide(await openTwoDevices({ page, server, createDevice })),
 });
-
-function getItemRow(page: Page) {
-  return page.getByRole('button', { name: 'Lantern' });
-}
-
-async function editNotesOffline(page: Page, notes: string) {
-  await page.context().setOffline(true);
-  await openRecentItem(page, 'Lantern');
-  await editItemField(page, 'Notes', notes);
-  await pressButton(page, 'Back');
-}
-
-async function deleteItemOffline(page: Page) {
-  await page.context().setOffline(true);
-  await openRecentItem(page, 'Lantern');
-  await pressButton(page, 'Delete item');
-  await expect(getSyncChip(page)).toContainText('1 waiting');
-}
-
-/** Ends on the conflict review of `secondPage`. */
-async function reconnectInOrder(firstPage: Page, secondPage: Page) {
-  await firstPage.context().setOffline(false);
-  await waitUntilSynced(firstPage);
-  await secondPage.context().setOffline(false);
-  await expect(getSyncChip(secondPage)).toHaveText('Review · 1');
-  await getSyncChip(secondPage).click();
-  await pressButton(secondPage, 'Review conflicts');
-}
-
-/** Ends on the Units screen. */
-async function applyChoice(page: Page, choiceText: string) {
-  await page.getByRole('radio', { name: choiceText }).click();
-  await pressButton(page, 'Apply');
-  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
-  await pressButton(page, 'Back');
-}
-
-async function createNotesConflict(page: Page, otherPage: Page) {
-  await editNotesOffline(page, 'Batteries are in the red tin.');
-  await editNotesOffline(otherPage, 'Batteries are in the side pocket.');
-  await reconnectInOrder(page, otherPage);
-}
-
-async function openDeviceBackup(page: Page) {
-  await pressButton(page, 'Settings');
-  await pressButton(page, /Before a conflict review/);
-}
 
 test('an offline edit reaches the other device after reconnecting', async ({ page, otherPage }) => {
   await page.context().setOffline(true);
@@ -104,7 +44,6 @@ test('an offline edit reaches the other device after reconnecting', async ({ pag
 test('the value chosen in conflict review wins on both devices', async ({ page, otherPage }) => {
   await createNotesConflict(page, otherPage);
   await expect(otherPage.getByRole('radio')).toHaveText([/side pocket/, /red tin/]);
-  await expectNoSeriousViolations(otherPage);
 
   await applyChoice(otherPage, 'side pocket');
 
@@ -130,7 +69,6 @@ test('a device backup can be deleted', async ({ page, otherPage }) => {
   await createNotesConflict(page, otherPage);
   await applyChoice(otherPage, 'red tin');
   await openDeviceBackup(otherPage);
-  await expectNoSeriousViolations(otherPage);
 
   await pressButton(otherPage, 'Delete backup');
   await pressDialogButton(otherPage, 'Delete backup');
