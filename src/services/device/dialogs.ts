@@ -1,6 +1,6 @@
 import type { AlertButton, AlertOptions } from 'react-native';
 
-import { dialogText } from '@/i18n/dialogs';
+import { commonText } from '@/i18n/common';
 
 interface DialogContent {
   title: string;
@@ -44,7 +44,7 @@ export function createDialogs(showAlert: ShowAlert): Dialogs {
     return new Promise((resolve) => {
       const cancel = (): void => resolve(undefined);
       const buttons: AlertButton[] = [
-        { text: request.cancelLabel ?? dialogText.cancel, style: 'cancel', onPress: cancel },
+        { text: request.cancelLabel ?? commonText.cancel, style: 'cancel', onPress: cancel },
         ...request.options.map((option): AlertButton => ({
           text: option.label,
           style: option.isDestructive ? 'destructive' : 'default',

@@ -34,13 +34,26 @@ export function FieldValueList({
   return (
     <View style={styles.list}>
       {rows.map(({ name, text }) => (
-        <View key={name}>
-          <AppText variant="caption">{name}</AppText>
-          <AppText selectable>{text}</AppText>
+        <View key={name} style={styles.row}>
+          <AppText variant="secondary">{name}</AppText>
+          <AppText selectable style={styles.value}>
+            {text}
+          </AppText>
         </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  // A value that does not fit beside its name moves below it.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
+  value: { maxWidth: '100%' },
+});

@@ -9,9 +9,9 @@ import { MiniMap } from '@/ui/map/MiniMap';
 import { LabelId } from '@/ui/records';
 import { spacing } from '@/ui/theme';
 
-const MIN_MAP_HEIGHT = 120;
+const MIN_MAP_HEIGHT = 100;
 const MAX_MAP_HEIGHT = 320;
-/** The height of everything else on the Welcome screen. */
+/** The height of everything else on the Welcome screen, at the default text size. */
 const RESERVED_HEIGHT = 560;
 
 const [BLUE, GREEN, ORANGE, PURPLE, YELLOW, TEAL] = AREA_COLORS;
@@ -25,10 +25,12 @@ const AREAS = [
   { id: 'front-right', color: YELLOW, bounds: { x: 7, y: 9, w: 3, h: 3 } },
 ];
 
-/** A search result and its area on the map. */
-export function WelcomeIllustration(): ReactElement {
-  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const mapHeight = Math.min(Math.max(availableHeight, MIN_MAP_HEIGHT), MAX_MAP_HEIGHT);
+/** A search result and its area on the map. It is omitted where it would displace the text. */
+export function WelcomeIllustration(): ReactElement | null {
+  const { height, fontScale } = useWindowDimensions();
+  const mapHeight = Math.min(height - RESERVED_HEIGHT * fontScale, MAX_MAP_HEIGHT);
+  if (mapHeight < MIN_MAP_HEIGHT) return null;
+
   const { itemName, matchedText, labelId } = welcomeText.example;
   const matchStart = itemName.indexOf(matchedText);
 
