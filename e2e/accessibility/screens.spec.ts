@@ -9,7 +9,7 @@ import { OFFLINE_STATES } from './offlineStates';
 import { openScreenState } from './screenState';
 
 // Without animations, axe measures the final colours.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 async function expectAccessibleOnPhoneAndTablet(page: Page) {
   await expectNoSeriousViolations(page);
