@@ -31,17 +31,12 @@ export interface SyncState extends ChangeCounts {
 }
 
 export function countChanges(store: RecordStore): ChangeCounts {
-  const unsyncedEntries = store.listUnsyncedEntries();
-  // This runs after each save, so the plain creates of a large unsent import are visited only once.
-  const otherEntries = unsyncedEntries.filter(
-    (entry) =>
-      entry.server ?? entry.pendingDelete ?? entry.rejectionReason ?? entry.deletedRecordIds,
-  );
-  const cancelledIds = findCancelledIds(store, otherEntries);
-  const reviewableEntries = otherEntries.filter(({ id }) => !cancelledIds.has(id));
+  const modifiedEntries = store.listModifiedEntries();
+  const cancelledIds = findCancelledIds(store, modifiedEntries);
+  const reviewableEntries = modifiedEntries.filter(({ id }) => !cancelledIds.has(id));
   const acknowledgedEntries = reviewableEntries.filter((entry) => !hasUnacknowledgedChange(entry));
   return {
-    pendingCount: unsyncedEntries.length - cancelledIds.size - acknowledgedEntries.length,
+    pendingCount: store.countUnsyncedEntries() - cancelledIds.size - acknowledgedEntries.length,
     conflictCount: listConflictCards(store, reviewableEntries).length,
     unsyncedCount: selectUnsyncedEntries(store, reviewableEntries).length,
   };

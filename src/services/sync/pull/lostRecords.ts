@@ -18,7 +18,7 @@ type EntryRecreator = (
 export function createEntryRecreator({ store, getCurrentDate }: SyncContext): EntryRecreator {
   // Deleting one of these again would cancel the changes that wait on its conflict card.
   const contestedIds = new Set(
-    store.listUnsyncedEntries().flatMap((entry) => entry.deletedRecordIds ?? []),
+    store.listModifiedEntries().flatMap((entry) => entry.deletedRecordIds ?? []),
   );
 
   return (entry, server, baseVersion) => {
