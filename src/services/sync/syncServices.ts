@@ -70,10 +70,11 @@ export function createSyncServices(options: SyncServicesOptions): SyncServices {
     unsynced: new UnsyncedActions(store, repositories, copyRecords),
     subscribeToUpdates: updates.subscribe,
     start() {
+      const reconnectTriggers = [...options.triggers, engine.subscribeToRecovery];
       const stopPhotoQueue = photos.start();
       const stopScheduler = startSyncScheduler(engine, store, [
         ...options.triggers,
-        createLiveUpdateTrigger(api, options.triggers, updates.emit),
+        createLiveUpdateTrigger(api, reconnectTriggers, updates.emit),
         api.subscribeToRevocations,
       ]);
       return () => {

@@ -78,6 +78,18 @@ test('a device event reopens the WebSocket without waiting for the backoff', asy
   expect(connectSpy).toHaveBeenCalledTimes(2);
 });
 
+test('the first successful sync after a new sign-in reopens the WebSocket', async () => {
+  const { server, userId, phone, connectSpy } = await startPhone();
+  server.expireSession(userId);
+  connectSpy.mock.lastCall[0].onClose();
+  await phone.trySync();
+
+  server.signIn('owner@example.com');
+  await phone.sync();
+
+  expect(connectSpy).toHaveBeenCalledTimes(2);
+});
+
 test('a share_revoked response starts a sync that removes the unit', async () => {
   const { unit, addMember } = await createScenario();
   const { member, revokeShare } = await addMember('view');

@@ -7,11 +7,12 @@ import type { SyncTrigger } from './syncScheduler';
 
 /**
  * Keeps a WebSocket open. Connecting also triggers a sync, since messages may have been missed.
- * Each of `deviceTriggers` replaces the socket, which a suspension or a new network ends silently.
+ * Each of `reconnectTriggers` replaces the socket at once: a suspension or a new network ends it
+ * silently, and the backoff can last minutes after an outage has ended.
  */
 export function createLiveUpdateTrigger(
   api: SyncApi,
-  deviceTriggers: readonly SyncTrigger[],
+  reconnectTriggers: readonly SyncTrigger[],
   onMessage: (message: UpdateMessage) => void,
 ): SyncTrigger {
   return (onTrigger) => {
@@ -47,7 +48,7 @@ export function createLiveUpdateTrigger(
     }
 
     connect();
-    const subscriptions = deviceTriggers.map((subscribe) => subscribe(reconnect));
+    const subscriptions = reconnectTriggers.map((subscribe) => subscribe(reconnect));
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       disconnect();

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Unsubscribe } from '@/services/device/deviceServices';
+
 import { createCoalescedTask } from '../coalescedTask';
 import { pullChanges } from '../pull/pullChanges';
 import { hasSendableChanges, pushChanges } from '../push/pushChanges';
@@ -19,6 +21,8 @@ export interface SyncEngine {
   syncNow: () => Promise<void>;
   /** Recounts the store's changes. */
   refreshState: () => void;
+  /** Calls `listener` when a sync succeeds after a failed one. */
+  subscribeToRecovery: (listener: () => void) => Unsubscribe;
 }
 
 /** Runs one sync request at a time. It holds no timer: `startSyncScheduler` decides when to sync. */
@@ -58,5 +62,11 @@ export function createSyncEngine(
     refreshState();
   });
 
-  return { state, syncNow, refreshState };
+  function subscribeToRecovery(listener: () => void): Unsubscribe {
+    return state.subscribe((current, previous) => {
+      if (previous.lastError && !current.lastError) listener();
+    });
+  }
+
+  return { state, syncNow, refreshState, subscribeToRecovery };
 }
