@@ -1,4 +1,4 @@
-import { createTestDevice } from '@/testing/createTestDevice';
+import { createTestDevice, type TestDevice } from '@/testing/createTestDevice';
 import { buildItem, buildUnit } from '@/testing/recordBuilders';
 
 import { listItemNames, readServerInventory } from '../support/backend';
@@ -60,6 +60,56 @@ test.each([
       for (const inventory of [phone.store.getInventory(), await readServerInventory(phone.api)]) {
         expect(listItemNames(inventory)).toEqual(['Created', 'Edited', 'Pulled']);
       }
+    }
+  },
+);
+
+/** Fails the device's nth write to its database or to a file. */
+function failWrite({ storage, fileStore }: TestDevice, failedIndex: number) {
+  let writeIndex = 0;
+  const shouldFailWrite = () => writeIndex++ === failedIndex;
+  storage.shouldFailWrite = shouldFailWrite;
+  for (const methodName of ['writeFile', 'copyFile', 'moveFromUri']) {
+    const writeToFile = fileStore[methodName];
+    fileStore[methodName] = (...args) =>
+      shouldFailWrite() ? Promise.reject(new Error('ENOSPC')) : writeToFile(...args);
+  }
+}
+
+async function saveItemWithPhoto({ store, photoStore, repositories }: TestDevice) {
+  const [unit] = store.getInventory().listUnits();
+  const photos = [await photoStore.importImage('camera://photo')];
+  await repositories.items.createItems(unit.id, [{ name: 'Lamp', photos }]);
+}
+
+async function copyItemWithPhoto({ store, services }: TestDevice) {
+  const { listRecords } = store.getInventory();
+  await services.copyRecords([...listRecords('item'), ...listRecords('photo')]);
+}
+
+test.each([
+  ['a save', saveItemWithPhoto],
+  ['a copy', copyItemWithPhoto],
+])(
+  '%s whose nth write fails is reported and stores no record, for every n',
+  async (_name, addItem) => {
+    for (let failedIndex = 0; ; failedIndex++) {
+      const phone = await createTestDevice(backend, (await backend.createUser('free')).id);
+      await phone.addRecords(buildUnit());
+      await saveItemWithPhoto(phone);
+      failWrite(phone, failedIndex);
+
+      const [{ status }] = await Promise.allSettled([addItem(phone)]);
+      phone.storage.shouldFailWrite = () => false;
+      await phone.restart();
+      await phone.sync();
+
+      const { listRecords } = await readServerInventory(phone.api);
+      const expectedCount = status === 'fulfilled' ? 2 : 1;
+      expect(listRecords('item')).toHaveLength(expectedCount);
+      expect(listRecords('photo')).toHaveLength(expectedCount);
+      expect(phone.photoStore.listPhotoIds()).toHaveLength(expectedCount);
+      if (status === 'fulfilled') return;
     }
   },
 );

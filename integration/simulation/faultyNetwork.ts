@@ -8,6 +8,7 @@ const FAULT_WEIGHTS = {
   lostRequest: 1,
   lostResponse: 2,
   repeated: 1,
+  repeatedLater: 4,
   delayed: 2,
   kill: 1,
 };
@@ -29,7 +30,8 @@ export function injectNetworkFaults(
     const networkError = new ApiError('offline', `simulated fault ${fault}`);
     if (fault !== 'none') eventLog.push(`${client.name} fault ${fault}`);
 
-    if (fault === 'delayed') state.delayedRequests.push(deliverRequest);
+    if (fault === 'delayed' || fault === 'repeatedLater')
+      state.delayedRequests.push(deliverRequest);
     if (fault === 'delayed' || fault === 'lostRequest') throw networkError;
     if (fault === 'repeated') await deliverRequest();
     const response = await deliverRequest();

@@ -109,7 +109,7 @@ export async function assertNoBlocking({ name, device }: Client) {
 
 export async function assertConvergent({ name, device, account }: Client) {
   // Records that were deleted before their first sync are kept for Undo, and are never shown.
-  await purgeLocalTombstones(device.store, new Date('2100-01-01'));
+  await purgeLocalTombstones(device.store, new Date('2200-01-01'));
   const { listStoredRecords, getStoredRecord } = await readServerInventory(account.api);
   const ids = [...listStoredRecords(), ...device.store.listEntries()].map(({ id }) => id);
   for (const id of new Set(ids)) {

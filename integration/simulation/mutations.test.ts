@@ -7,7 +7,7 @@ import { readServerInventory, type Backend } from '../support/backend';
 import { startGoBackend } from '../support/goBackend';
 import { hasLoneDevice, runSchedule } from './runSchedule';
 
-/** A test ends at its first failing schedule, which is among the first few. */
+/** A test ends at its first failing schedule. */
 const SEEDS = Array.from({ length: 1000 }, (_, index) => index + 1);
 
 type BatchRewriter = (batch: PushRequest, api: AccountApi) => Promise<PushRequest>;

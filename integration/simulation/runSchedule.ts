@@ -30,7 +30,8 @@ const STEP_WEIGHTS = {
   purge: 3,
 };
 const WRITE_FAILURE_PERCENTAGE = 2;
-const MAX_CLOCK_ERROR_MS = 2 ** 31;
+/** Device clocks show any time from 1970 to 2106. */
+const MAX_CLOCK_SECONDS = 2 ** 32;
 const MAX_ROUND_COUNT = 30;
 const INJECTED_ERROR_CODES = ['offline', 'write_failed'];
 
@@ -72,7 +73,7 @@ async function createAccount(backend: Backend, plan: Plan): Promise<Account> {
 
 async function addClient(state: SimulationState, name: string, account: Account) {
   const { backend, random } = state;
-  const getCurrentDate = () => new Date(Date.UTC(2027, 0) + random.drawInteger(MAX_CLOCK_ERROR_MS));
+  const getCurrentDate = () => new Date(random.drawInteger(MAX_CLOCK_SECONDS) * 1000);
   const device = await createTestDevice(backend, account.user.id, {
     generators: { createId: random.createId, createQrToken: random.createQrToken, getCurrentDate },
     limits: {

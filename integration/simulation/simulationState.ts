@@ -38,7 +38,7 @@ export interface SimulationState {
   members: Member[];
   clients: Client[];
   hasFaults: boolean;
-  /** Pushes that timed out for their sender and have not reached the server yet. */
+  /** Requests that have yet to reach the server, and whose response nobody awaits. */
   delayedRequests: (() => Promise<unknown>)[];
   /** What happened, for the message of a failed schedule. */
   eventLog: string[];
