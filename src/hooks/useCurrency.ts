@@ -1,5 +1,4 @@
 import { useLocales } from 'expo-localization';
-import { useMemo } from 'react';
 
 import { createMoneyFormatter, type MoneyFormatter } from '@/core/money';
 
@@ -11,12 +10,21 @@ interface Currency {
   formatMoney: MoneyFormatter;
 }
 
+/** List rows use the hook too, and creating an `Intl.NumberFormat` for each is slow. */
+const currenciesByLocale = new Map<string, Currency>();
+
+function getCurrency(languageTag: string, currencyCode: string): Currency {
+  const key = `${languageTag} ${currencyCode}`;
+  const currency = currenciesByLocale.get(key) ?? {
+    currencyCode,
+    formatMoney: createMoneyFormatter(languageTag, currencyCode),
+  };
+  currenciesByLocale.set(key, currency);
+  return currency;
+}
+
 /** Returns the currency of the device's region. Stored values carry no currency of their own. */
 export function useCurrency(): Currency {
-  const [locale] = useLocales();
-  const currencyCode = locale.currencyCode ?? DEFAULT_CURRENCY_CODE;
-  return useMemo(
-    () => ({ currencyCode, formatMoney: createMoneyFormatter(locale.languageTag, currencyCode) }),
-    [locale.languageTag, currencyCode],
-  );
+  const [{ languageTag, currencyCode }] = useLocales();
+  return getCurrency(languageTag, currencyCode ?? DEFAULT_CURRENCY_CODE);
 }
