@@ -12,7 +12,7 @@ export type FloorRegion =
   | 'right_side'
   | 'center';
 
-export interface Directions {
+interface Directions {
   region: FloorRegion;
   /** From the door's wall to the nearest edge of the area; 0 when the area adjoins that wall. */
   doorDistanceFt: number;

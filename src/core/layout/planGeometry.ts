@@ -1,7 +1,7 @@
 import type { Bounds } from '../records';
 import { getDoorBounds, getFloorBounds, type Floor } from './floor';
 import { ceilToGrid, clamp } from './snapping';
-import { toScreenBounds, type MapFrame, type Size, type Viewport } from './viewport';
+import { getViewBounds, toScreenBounds, type MapFrame, type Size, type Viewport } from './viewport';
 
 /** Grid lines are thinned until they are at least this many points apart. */
 const MIN_GRID_SPACING = 8;
@@ -13,7 +13,6 @@ const MAX_MAGNIFICATION = 1.6;
 
 /** Moves every edge inward by `distance`, or outward if it is negative. */
 export function insetBounds({ x, y, w, h }: Bounds, distance: number): Bounds {
-  'worklet';
   return { x: x + distance, y: y + distance, w: w - 2 * distance, h: h - 2 * distance };
 }
 
@@ -27,16 +26,24 @@ export function clipBounds(bounds: Bounds, clip: Bounds): Bounds {
   return { x, y, w: right - x, h: bottom - y };
 }
 
-/** The screen rectangle to draw for a view of this size. */
-export function getDrawingClip({ width, height }: Size): Bounds {
-  'worklet';
-  return insetBounds({ x: 0, y: 0, w: width, h: height }, -OVERSCAN);
+/** The view, plus the overscan on those sides where the floor extends beyond it. */
+export function getPlanClip(frame: MapFrame, viewport: Viewport): Bounds {
+  const floorBounds = toScreenBounds(viewport, getFloorBounds(frame.floor));
+  const { x, y, w, h } = insetBounds(floorBounds, -frame.padding);
+  const getOverscan = (overflow: number): number => clamp(Math.round(overflow), 0, OVERSCAN);
+  const [left, top] = [getOverscan(-x), getOverscan(-y)];
+  return {
+    x: 0 - left,
+    y: 0 - top,
+    w: left + frame.width + getOverscan(x + w - frame.width),
+    h: top + frame.height + getOverscan(y + h - frame.height),
+  };
 }
 
 /** Where to centre an area's label: in the area, or in its visible part if it exceeds the view. */
-export function getLabelBounds({ width, height }: Size, screenBounds: Bounds): Bounds {
-  const exceedsView = screenBounds.w > width || screenBounds.h > height;
-  return exceedsView ? clipBounds(screenBounds, { x: 0, y: 0, w: width, h: height }) : screenBounds;
+export function getLabelBounds(viewSize: Size, screenBounds: Bounds): Bounds {
+  const exceedsView = screenBounds.w > viewSize.width || screenBounds.h > viewSize.height;
+  return exceedsView ? clipBounds(screenBounds, getViewBounds(viewSize)) : screenBounds;
 }
 
 /** Whether a drawing made for `drawn` is blurred, or about to leave a gap, when shown at `live`. */

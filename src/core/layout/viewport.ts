@@ -33,6 +33,10 @@ const MIN_REVEALED_SIDE = 72;
 /** A revealed area whose longer side measures at least this many points keeps the scale. */
 const MIN_LEGIBLE_SIDE = 24;
 
+export function getViewBounds({ width, height }: Size): Bounds {
+  return { x: 0, y: 0, w: width, h: height };
+}
+
 export function toScreenBounds({ scale, offsetX, offsetY }: Viewport, bounds: Bounds): Bounds {
   'worklet';
   const { x, y, w, h } = bounds;

@@ -8,8 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { CORNERS, getCornerPoint, type Corner } from '@/core/layout/areaDrag';
-import { clipBounds, getDrawingClip } from '@/core/layout/planGeometry';
-import { toScreenBounds } from '@/core/layout/viewport';
+import { clipBounds, insetBounds } from '@/core/layout/planGeometry';
+import { clamp } from '@/core/layout/snapping';
+import { getViewBounds, toScreenBounds } from '@/core/layout/viewport';
 import type { Bounds } from '@/core/records';
 import { usePreferences } from '@/hooks/usePreferences';
 import { formatSize } from '@/i18n/measurement';
@@ -48,6 +49,7 @@ export function SelectionOverlay({
   const { fill, stroke, strokeWidth } = getAreaAppearance(colors, color, 'selected');
   const invalidFill = tintSurface(colors, colors.danger, 0.35);
   const invalidStroke = colors.danger;
+  const clip = insetBounds(getViewBounds(frame), -HANDLE_SIZE);
 
   const bounds = useDerivedValue(() =>
     previewAreaId.get() === id ? previewBounds.get() : draftBounds,
@@ -57,7 +59,7 @@ export function SelectionOverlay({
   const areaStyle = useAnimatedStyle(() => {
     const isInvalid = previewAreaId.get() === id ? !isPreviewValid.get() : isDraftInvalid;
     return {
-      ...toBoundsStyle(clipBounds(screenBounds.get(), getDrawingClip(frame))),
+      ...toBoundsStyle(clipBounds(screenBounds.get(), clip)),
       backgroundColor: isInvalid ? invalidFill : fill,
       borderColor: isInvalid ? invalidStroke : stroke,
       borderStyle: isInvalid ? 'dashed' : 'solid',
@@ -114,7 +116,7 @@ function ResizeHandle({ corner, screenBounds }: ResizeHandleProps): ReactElement
     const bounds = screenBounds.get();
     const { x, y } = getCornerPoint(bounds, corner);
     const fittingScale = Math.min(bounds.w, bounds.h) / (2 * HANDLE_SIZE);
-    const scale = Math.max(MIN_HANDLE_SCALE, Math.min(1, fittingScale));
+    const scale = clamp(fittingScale, MIN_HANDLE_SCALE, 1);
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   return <Animated.View style={[styles.handle, positionStyle]} />;

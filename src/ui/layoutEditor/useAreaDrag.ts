@@ -58,27 +58,32 @@ export function useAreaDrag({
 
   const gesture = Gesture.Pan()
     .withTestId('area-drag')
-    .onBegin(({ x, y }) => {
-      const target = findDragTarget(liveViewport.get(), areas, selectedAreaId, { x, y });
+    .onBegin(({ x, y, numberOfPointers }) => {
+      const target =
+        numberOfPointers > 1
+          ? undefined
+          : findDragTarget(liveViewport.get(), areas, selectedAreaId, { x, y });
       drag.set(target && { ...target, origin: { x, y } });
       isActive.set(target !== undefined);
     })
-    .onStart(({ numberOfPointers }) => {
+    .onTouchesDown(({ numberOfTouches }) => {
+      // A second finger turns the drag into a zoom. `onUpdate` can miss it, because iOS follows
+      // the midpoint of the fingers, which a pinch leaves in place.
+      const target = drag.get();
+      if (!target || numberOfTouches === 1) return;
+      cancelDrag(target);
+      isActive.set(false);
+    })
+    .onStart(() => {
       const target = drag.get();
       if (!target) return;
       bounds.set(target.area.bounds);
       isValid.set(isValidPlacement(floor, areas, target.area));
-      if (numberOfPointers === 1) scheduleOnRN(onDragStart, target.area.id);
+      scheduleOnRN(onDragStart, target.area.id);
     })
-    .onUpdate(({ x, y, numberOfPointers }) => {
+    .onUpdate(({ x, y }) => {
       const target = drag.get();
       if (!target) return;
-      if (numberOfPointers > 1) {
-        // A second finger turns the drag into a zoom.
-        cancelDrag(target);
-        isActive.set(false);
-        return;
-      }
 
       const { area, handle, origin } = target;
       const { scale } = liveViewport.get();
@@ -99,7 +104,8 @@ export function useAreaDrag({
       } else {
         cancelDrag(target);
       }
-    });
+    })
+    .onFinalize(() => drag.set(undefined));
 
   return { gesture, isActive, preview: { areaId, bounds, isValid } };
 }

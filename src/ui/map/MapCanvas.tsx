@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { mapText } from '@/i18n/map';
 
 import { MapDrawing, type MapContent } from './MapDrawing';
+import { getViewportTransform } from './mapTransform';
 import { useMapGesture, type AreaDragGesture } from './useMapGesture';
 import type { MapViewport } from './useMapViewport';
 import { ZoomControls } from './ZoomControls';
@@ -29,10 +30,9 @@ export function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { frame, liveViewport, drawnViewport, onLayout } = mapViewport;
   const gesture = useMapGesture({ mapViewport, areaDrag, ...content });
-  const liveTransform = useAnimatedStyle(() => {
-    const { scale, offsetX, offsetY } = liveViewport.get();
-    return { transform: [{ translateX: offsetX }, { translateY: offsetY }, { scale }] };
-  });
+  const liveTransform = useAnimatedStyle(() => ({
+    transform: getViewportTransform(liveViewport.get()),
+  }));
 
   return (
     <View testID="map-canvas" onLayout={onLayout} style={styles.canvas}>

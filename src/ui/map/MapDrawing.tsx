@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getDrawingClip, getLabelBounds } from '@/core/layout/planGeometry';
+import { getLabelBounds, getPlanClip } from '@/core/layout/planGeometry';
 import { toScreenBounds, type MapFrame, type Viewport } from '@/core/layout/viewport';
 import { doBoundsOverlap } from '@/core/layoutRules';
 import { mapText } from '@/i18n/map';
@@ -9,6 +9,7 @@ import { mapText } from '@/i18n/map';
 import { AreaLabel } from './AreaLabel';
 import { toBoundsStyle } from './boundsStyle';
 import { FloorPlan, type PlanArea } from './FloorPlan';
+import { getInverseTransform } from './mapTransform';
 import { WallCaptions } from './WallCaptions';
 
 export interface MapArea extends PlanArea {
@@ -29,6 +30,7 @@ interface MapDrawingProps extends MapContent {
   viewport: Viewport;
 }
 
+/** TalkBack's double tap. VoiceOver's arrives as `onAccessibilityTap`. */
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /**
@@ -43,13 +45,9 @@ export function MapDrawing({
   hasSelectionOverlay = false,
   onSelectArea,
 }: MapDrawingProps): ReactElement {
-  const clip = getDrawingClip(frame);
+  const clip = getPlanClip(frame, viewport);
   const isDrawn = ({ id }: MapArea): boolean => !hasSelectionOverlay || id !== selectedAreaId;
-  const transform = [
-    { scale: 1 / viewport.scale },
-    { translateX: -viewport.offsetX },
-    { translateY: -viewport.offsetY },
-  ];
+  const transform = getInverseTransform(viewport);
 
   // Touches reach the map's tap gesture. These views hold the labels and serve screen readers.
   const renderLabel = (area: MapArea): ReactElement | null => {
@@ -65,6 +63,7 @@ export function MapDrawing({
         aria-checked={area.id === selectedAreaId}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onSelectArea(area.id)}
+        onAccessibilityTap={() => onSelectArea(area.id)}
         style={[styles.centered, toBoundsStyle(bounds)]}
       >
         {isDrawn(area) && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Floor } from '@/core/layout/floor';
-import { fitViewport, type Size } from '@/core/layout/viewport';
+import { fitViewport, getViewBounds, type Size } from '@/core/layout/viewport';
 
 import { FloorPlan, type PlanArea } from './FloorPlan';
 
@@ -24,7 +24,7 @@ export function MiniMap({ unit, width, height, ...planProps }: MiniMapProps): Re
         isThumbnail
         floor={unit}
         viewport={fitViewport({ floor: unit, width, height, padding: PADDING })}
-        clip={{ x: 0, y: 0, w: width, h: height }}
+        clip={getViewBounds({ width, height })}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import type { Colors } from '@/ui/theme';
 
 export type AreaEmphasis = 'normal' | 'dimmed' | 'selected';
 
-export interface AreaAppearance {
+interface AreaAppearance {
   fill: string;
   stroke: string;
   strokeWidth: number;

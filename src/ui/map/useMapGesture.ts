@@ -41,6 +41,7 @@ export function useMapGesture({
       .onStart((event) => onSelectArea(findAreaAtPoint(liveViewport.get(), areas, event)?.id));
 
     const pan = Gesture.Pan()
+      .withTestId('map-pan')
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
         if (isDraggingArea?.get()) return;
@@ -54,6 +55,7 @@ export function useMapGesture({
       });
 
     const pinch = Gesture.Pinch()
+      .withTestId('map-pinch')
       .onChange(({ scaleChange, focalX: x, focalY: y }) => {
         liveViewport.set(zoomViewport(frame, liveViewport.get(), scaleChange, { x, y }));
       })

@@ -20,6 +20,8 @@ import {
 } from '@/core/layout/viewport';
 import type { Bounds } from '@/core/records';
 
+import { useMeasuredSize } from './useMeasuredSize';
+
 /** Leaves room for the wall captions, in points. */
 export const MAP_PADDING = 26;
 
@@ -40,7 +42,7 @@ export interface MapViewport {
 /** Each new `focusedBounds` object is brought into view. */
 export function useMapViewport(floor: Floor, focusedBounds: Bounds | undefined): MapViewport {
   const { widthFt, lengthFt, gridFt, doorSide } = floor;
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const { width, height, onLayout } = useMeasuredSize();
   const frame = useMemo(
     () => ({ floor: { widthFt, lengthFt, gridFt, doorSide }, width, height, padding: MAP_PADDING }),
     [widthFt, lengthFt, gridFt, doorSide, width, height],
@@ -103,6 +105,5 @@ export function useMapViewport(floor: Floor, focusedBounds: Bounds | undefined):
     }
   }, [frame, focusedBounds, animateViewport, isUserControlled, liveViewport, requestRedraw]);
 
-  const onLayout = useCallback((event: LayoutChangeEvent) => setSize(event.nativeEvent.layout), []);
   return { frame, liveViewport, drawnViewport, settleViewport, onLayout };
 }

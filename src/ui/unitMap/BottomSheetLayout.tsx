@@ -13,8 +13,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '@/core/layout/snapping';
 import type { UnitSize } from '@/core/layoutRules';
 import { unitMapText } from '@/i18n/map';
+import { useHardwareBack } from '@/ui/components';
 import { MAP_PADDING } from '@/ui/map/useMapViewport';
-import { createThemedStyles, PRESSED_OPACITY, radii } from '@/ui/theme';
+import { useMeasuredSize } from '@/ui/map/useMeasuredSize';
+import { createThemedStyles, MIN_TOUCH_TARGET, PRESSED_OPACITY, radii } from '@/ui/theme';
 
 const HANDLE_HEIGHT = 32;
 const MIN_SHEET_RATIO = 0.32;
@@ -38,7 +40,7 @@ export function BottomSheetLayout({
   isListFocused,
 }: BottomSheetLayoutProps): ReactElement {
   const styles = useStyles();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const { width, height, onLayout } = useMeasuredSize();
   const floorHeight = ((width - 2 * MAP_PADDING) * unitSize.lengthFt) / unitSize.widthFt;
   const restingHeight = Math.round(
     clamp(
@@ -50,11 +52,7 @@ export function BottomSheetLayout({
   const snapPoints = useMemo(() => [restingHeight, height], [restingHeight, height]);
 
   return (
-    <View
-      testID="map-layout"
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
-      style={styles.layout}
-    >
+    <View testID="map-layout" onLayout={onLayout} style={styles.layout}>
       {height > 0 && (
         <>
           <View style={{ height: height - restingHeight }}>{map}</View>
@@ -71,7 +69,7 @@ export function BottomSheetLayout({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <SheetContent restingHeight={restingHeight} raisedHeight={height}>
+            <SheetContent restingHeight={restingHeight} raisedHeight={height} isLoweredByBack={!isListFocused}>
               {list}
             </SheetContent>
           </BottomSheet>
@@ -96,11 +94,16 @@ function useIsSheetRaised(): boolean {
 interface SheetContentProps extends PropsWithChildren {
   restingHeight: number;
   raisedHeight: number;
+  /** Whether Android's Back lowers the raised sheet. */
+  isLoweredByBack: boolean;
 }
 
 /** Bounds the list to the visible part of the sheet, so every row can scroll into view. */
-function SheetContent({ restingHeight, raisedHeight, children }: SheetContentProps): ReactElement {
-  const sheetHeight = useIsSheetRaised() ? raisedHeight : restingHeight;
+function SheetContent({ restingHeight, raisedHeight, isLoweredByBack, children }: SheetContentProps): ReactElement {
+  const { collapse } = useBottomSheet();
+  const isRaised = useIsSheetRaised();
+  useHardwareBack(isRaised && isLoweredByBack ? collapse : undefined);
+  const sheetHeight = isRaised ? raisedHeight : restingHeight;
   return <View style={{ height: sheetHeight - HANDLE_HEIGHT }}>{children}</View>;
 }
 
@@ -112,6 +115,7 @@ function SheetHandle(): ReactElement {
     <Pressable
       role="button"
       aria-label={isRaised ? unitMapText.collapseList : unitMapText.expandList}
+      hitSlop={{ top: MIN_TOUCH_TARGET - HANDLE_HEIGHT }}
       onPress={() => (isRaised ? collapse() : expand())}
       style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
     >

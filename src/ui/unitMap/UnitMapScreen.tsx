@@ -61,6 +61,11 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
       .filter(({ type }) => type === 'item' || (type === 'container' && !tagFilter.selectedTag))
       .map(({ record }) => record.id);
 
+  function startSelection(): void {
+    list.showContents();
+    selection.selectIds([]);
+  }
+
   const map = <UnitMap unit={unit} list={list} />;
   const areaList = (
     <>
@@ -101,7 +106,7 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
           )}
           <UnitMenu
             location={list.activeLocation}
-            onSelect={() => selection.selectIds([])}
+            onSelect={startSelection}
             onFilter={() => setIsFilterOpen(true)}
           />
         </>

@@ -17,6 +17,8 @@ export interface AreaListState {
   scrollTarget: { recordId: string } | undefined;
   selectMapArea: (areaId: string | undefined) => void;
   toggleRow: (row: GroupRow | ContainerRow) => void;
+  /** Expands every area, unless the list already shows a container or an item. */
+  showContents: () => void;
 }
 
 /** Overrides, by record id, of the default expansion of rows. */
@@ -72,5 +74,19 @@ export function useAreaList(
     if (!wasExpanded && record.type === 'area') setFocusedBounds({ ...record.bounds });
   }
 
-  return { rows, activeId, activeLocation, focusedBounds, scrollTarget, selectMapArea, toggleRow };
+  function showContents(): void {
+    if (rows.some(({ type }) => type !== 'group')) return;
+    setExpansion(Object.fromEntries(rows.map(({ record }) => [record.id, true])));
+  }
+
+  return {
+    rows,
+    activeId,
+    activeLocation,
+    focusedBounds,
+    scrollTarget,
+    selectMapArea,
+    toggleRow,
+    showContents,
+  };
 }

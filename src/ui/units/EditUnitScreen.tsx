@@ -16,25 +16,25 @@ import { BottomBar, Button, Screen } from '@/ui/components';
 import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/ui/hooks/useDiscardGuard';
 import { routes } from '@/ui/navigation/routes';
-import { MissingRecordScreen, useDeleteRecords, ViewOnlyScreen } from '@/ui/records';
+import { RecordEditorGuard, useDeleteRecords } from '@/ui/records';
 
 import { ResizePreviewSheet } from './ResizePreviewSheet';
 import { UnitFormFields } from './UnitFormFields';
 import { toUnitFields, toUnitFormValues } from './unitFormValues';
 
 export function EditUnitScreen({ unitId }: { unitId: string }): ReactElement {
-  const unit = useInventory().getRecordOfType('unit', unitId);
-  const { canEdit } = useUnitAccess(unitId);
-  if (!unit) return <MissingRecordScreen />;
-  return canEdit ? <UnitEditor unit={unit} /> : <ViewOnlyScreen />;
+  return (
+    <RecordEditorGuard recordType="unit" recordId={unitId}>
+      {(original) => <UnitEditor original={original} />}
+    </RecordEditorGuard>
+  );
 }
 
-function UnitEditor({ unit }: { unit: Unit }): ReactElement {
+function UnitEditor({ original }: { original: Unit }): ReactElement {
   const { units } = useRepositories();
   const { lengthUnit } = usePreferences();
-  const { isOwner } = useUnitAccess(unit.id);
-  const areas = useInventory().listChildren(unit.id, 'area');
-  const [original] = useState(unit);
+  const { isOwner } = useUnitAccess(original.id);
+  const areas = useInventory().listChildren(original.id, 'area');
   const form = useForm({ defaultValues: toUnitFormValues(original, lengthUnit) });
   const { closeWithoutAsking } = useDiscardGuard(form.formState.isDirty);
 
@@ -75,7 +75,7 @@ function UnitEditor({ unit }: { unit: Unit }): ReactElement {
           variant="danger"
           icon={Trash}
           label={unitEditorText.delete}
-          onPress={() => deleteRecords.run([unit])}
+          onPress={() => deleteRecords.run([original])}
         />
       )}
       {resize && (

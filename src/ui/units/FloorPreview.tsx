@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Floor } from '@/core/layout/floor';
-import { fitViewport } from '@/core/layout/viewport';
+import { fitViewport, getViewBounds } from '@/core/layout/viewport';
 import { unitEditorText } from '@/i18n/units';
 import { AppText } from '@/ui/components';
 import { FloorPlan } from '@/ui/map/FloorPlan';
 import { MAP_PADDING } from '@/ui/map/useMapViewport';
 import { WallCaptions } from '@/ui/map/WallCaptions';
 
-const CLIP = { x: 0, y: 0, w: 288, h: 200 };
-const SIZE = { width: CLIP.w, height: CLIP.h };
+const SIZE = { width: 288, height: 200 };
 
 /** The empty floor as it is typed. A length of `floor` is NaN while its field is invalid. */
 export function FloorPreview({ floor }: { floor: Floor }): ReactElement {
@@ -25,7 +24,7 @@ export function FloorPreview({ floor }: { floor: Floor }): ReactElement {
   const viewport = fitViewport({ floor, ...SIZE, padding: MAP_PADDING });
   return (
     <View aria-hidden style={styles.preview}>
-      <FloorPlan floor={floor} areas={[]} viewport={viewport} clip={CLIP} />
+      <FloorPlan floor={floor} areas={[]} viewport={viewport} clip={getViewBounds(SIZE)} />
       <WallCaptions floor={floor} viewport={viewport} />
     </View>
   );

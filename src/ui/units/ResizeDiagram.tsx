@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { getFloorBounds, type Floor } from '@/core/layout/floor';
-import { fitViewport, toScreenBounds } from '@/core/layout/viewport';
+import { fitViewport, getViewBounds, toScreenBounds } from '@/core/layout/viewport';
 import { usePreferences } from '@/hooks/usePreferences';
 import { formatSize } from '@/i18n/measurement';
 import { resizePreviewText } from '@/i18n/units';
@@ -11,7 +11,7 @@ import { AppText } from '@/ui/components';
 import { FloorPlan, type PlanArea } from '@/ui/map/FloorPlan';
 import { createThemedStyles, spacing, useTheme } from '@/ui/theme';
 
-const CLIP = { x: 0, y: 0, w: 288, h: 260 };
+const SIZE = { width: 288, height: 260 };
 
 interface ResizeDiagramProps {
   oldFloor: Floor;
@@ -33,7 +33,7 @@ export function ResizeDiagram({
     widthFt: Math.max(oldFloor.widthFt, newFloor.widthFt),
     lengthFt: Math.max(oldFloor.lengthFt, newFloor.lengthFt),
   };
-  const frame = { floor: enclosingFloor, width: CLIP.w, height: CLIP.h, padding: spacing.xs };
+  const frame = { floor: enclosingFloor, ...SIZE, padding: spacing.xs };
   const viewport = fitViewport(frame);
   const { x, y, w, h } = toScreenBounds(viewport, getFloorBounds(oldFloor));
   const describeSize = (floor: Floor): string =>
@@ -42,7 +42,7 @@ export function ResizeDiagram({
   return (
     <View style={styles.diagram}>
       <View aria-hidden>
-        <FloorPlan floor={newFloor} areas={scaledAreas} viewport={viewport} clip={CLIP}>
+        <FloorPlan floor={newFloor} areas={scaledAreas} viewport={viewport} clip={getViewBounds(SIZE)}>
           <Rect
             x={x}
             y={y}

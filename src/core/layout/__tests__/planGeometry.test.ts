@@ -1,4 +1,10 @@
-import { buildGridPath, buildOutlinePaths, getLabelBounds, needsRedraw } from '../planGeometry';
+import {
+  buildGridPath,
+  buildOutlinePaths,
+  getLabelBounds,
+  getPlanClip,
+  needsRedraw,
+} from '../planGeometry';
 import { buildFloor } from './layoutArbitraries';
 
 const floor = buildFloor({ widthFt: 200, lengthFt: 200, gridFt: 0.5 });
@@ -31,6 +37,10 @@ test.each([
   ['a zoom out', { scale: 7 }, true],
 ])('after %s (%j), needsRedraw is %s', (_gesture, change, expected) => {
   expect(needsRedraw(frame, viewport, { ...viewport, ...change })).toBe(expected);
+});
+
+test('extends the drawing only toward floor that lies out of view', () => {
+  expect(getPlanClip(frame, viewport)).toEqual({ x: 0, y: 0, w: 560, h: 560 });
 });
 
 test('centres the label of an oversized area in its visible part', () => {

@@ -96,6 +96,15 @@ test('asks for an area before Scan to place when none is selected', async () => 
   expect(screen).toHavePathname(`/area/${sample.kitchen.id}/scan`);
 });
 
+test('Select expands the areas when all are collapsed', async () => {
+  await openMap(unit, { records: [unit, camping, campingBox] });
+
+  await pressButton('More actions');
+  await pressButton('Select');
+
+  expect(await screen.findByRole('checkbox', { name: /B-14/ })).toBeOnTheScreen();
+});
+
 test('Select all under a tag filter deletes only the tagged items', async () => {
   const { store } = await openMap();
   await pressButton('More actions');
