@@ -2,7 +2,7 @@ import { buildArea, buildContainer, buildItem, buildUnit } from '@/testing/recor
 
 import { expect, openApp, pressDialogButton, test } from '../support';
 import { getButton, getTextbox } from '../support/controls';
-import { dragAndDrop, getMapArea, measureElement, startDrag } from '../support/map';
+import { dragAndDrop, getMapArea, measureElement, pinchOpen, startDrag } from '../support/map';
 
 const DANGER_COLOR = 'rgb(179, 54, 26)';
 
@@ -108,6 +108,35 @@ test('with 10,000 items, dragging an area causes no React render', async ({ page
 
   expect(commitCountBefore).toBeGreaterThan(0);
   expect(await page.evaluate(() => globalThis.commitCount)).toBe(commitCountBefore);
+});
+
+test('an area in a 200 × 200 ft unit is dragged by half a foot', async ({ page }) => {
+  const largeUnit = { ...unit, widthFt: 200, lengthFt: 200, gridFt: 0.5 };
+  const safe = buildArea(unit.id, { name: 'Safe', bounds: { x: 150, y: 30, w: 1, h: 1 } });
+  await openApp(page, { route, records: [largeUnit, safe] });
+  await page.getByRole('button', { name: /^Choose an area/ }).click();
+  await page.getByRole('button', { name: /^Safe/ }).click();
+  await expect(getButton(page, 'Zoom out')).toBeVisible();
+  const { center, width: pointsPerFoot } = await measureElement(getMapArea(page, 'Safe'));
+
+  await dragAndDrop(page, center, { x: 0.5 * pointsPerFoot, y: 0 });
+
+  await getButton(page, 'Edit Safe').click();
+  await expect(getTextbox(page, 'From the left')).toHaveValue('150.5');
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a pinch that starts on an area zooms and moves nothing', async ({ page }) => {
+    await openEditor(page);
+    const { center } = await measureElement(getMapArea(page, 'Tools'));
+
+    await pinchOpen(page, center);
+
+    await expect(getButton(page, 'Zoom out')).toBeVisible();
+    await expect(getButton(page, 'Undo')).toBeDisabled();
+  });
 });
 
 test('the kept contents of a deleted area are in Unsorted', async ({ page }) => {

@@ -78,6 +78,24 @@ test('a viewer sees the map and its items but no edit control', async ({ page })
   await expect(page.getByRole('button', { name: /^(Add|Edit|Actions for)/ })).toHaveCount(0);
 });
 
+test('an area that fills a 1 × 1 ft unit fills the map and can be tapped', async ({ page }) => {
+  const locker = buildArea(unit.id, { name: 'Locker', bounds: { x: 0, y: 0, w: 1, h: 1 } });
+  await openMap(page, { records: [{ ...unit, widthFt: 1, lengthFt: 1 }, locker] });
+
+  await getMapArea(page, 'Locker').click();
+
+  await expect(getMapArea(page, 'Locker')).toBeChecked();
+  expect((await measureElement(getMapArea(page, 'Locker'))).width).toBeGreaterThan(300);
+});
+
+test('an empty unit shows Add area on a small phone without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openMap(page, { records: [unit] });
+
+  await expect(getButton(page, 'Add area')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a 5 × 200 ft unit opens at its door and pans along its length', async ({ page }) => {
   const shelf = buildArea(unit.id, { name: 'Shelf', bounds: { x: 0, y: 195, w: 2, h: 5 } });
   await openMap(page, { records: [{ ...unit, widthFt: 5, lengthFt: 200 }, shelf] });

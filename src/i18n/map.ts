@@ -15,9 +15,7 @@ export const mapText = {
   needsFixing: 'Needs fixing',
   itemCount: (count: number) => (count === 0 ? 'No items' : formatCount(count, 'item')),
   layoutProblem: (count: number) =>
-    count === 1
-      ? '1 area no longer fits. The layout was changed on two devices.'
-      : `${count} areas overlap or no longer fit. The layout was changed on two devices.`,
+    count === 1 ? '1 area doesn’t fit after a sync.' : `${count} areas don’t fit after a sync.`,
   fixLayout: 'Fix layout',
   addArea: 'Add area',
   editArea: 'Edit area',

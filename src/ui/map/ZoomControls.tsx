@@ -33,23 +33,21 @@ export function ZoomControls({
     settleViewport(zoomViewport(frame, liveViewport.get(), factor, center));
   return (
     <View style={styles.controls}>
+      {isZoomedIn && (
+        <>
+          <IconButton
+            icon={Shrink}
+            label={mapText.showWholeUnit}
+            onPress={() => settleViewport(fitViewport(frame))}
+          />
+          <IconButton icon={Minus} label={mapText.zoomOut} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        </>
+      )}
       <IconButton
         icon={Plus}
         label={mapText.zoomIn}
         isDisabled={drawnViewport.scale >= getMaxScale(frame)}
         onPress={() => zoomBy(ZOOM_STEP)}
-      />
-      <IconButton
-        icon={Minus}
-        label={mapText.zoomOut}
-        isDisabled={!isZoomedIn}
-        onPress={() => zoomBy(1 / ZOOM_STEP)}
-      />
-      <IconButton
-        icon={Shrink}
-        label={mapText.showWholeUnit}
-        isDisabled={!isZoomedIn}
-        onPress={() => settleViewport(fitViewport(frame))}
       />
     </View>
   );

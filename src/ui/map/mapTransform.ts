@@ -1,10 +1,7 @@
 import type { Viewport } from '@/core/layout/viewport';
 
 type Transform = (
-  | { translateX: number }
-  | { translateY: number }
-  | { scaleX: number }
-  | { scaleY: number }
+  { translateX: number } | { translateY: number } | { scaleX: number } | { scaleY: number }
 )[];
 
 /**
@@ -23,5 +20,10 @@ export function getViewportTransform({ scale, offsetX, offsetY }: Viewport): Tra
 
 export function getInverseTransform({ scale, offsetX, offsetY }: Viewport): Transform {
   const factor = INTERMEDIATE_SCALE / scale;
-  return [{ scaleX: factor }, { scaleY: factor }, { translateX: -offsetX }, { translateY: -offsetY }];
+  return [
+    { scaleX: factor },
+    { scaleY: factor },
+    { translateX: -offsetX },
+    { translateY: -offsetY },
+  ];
 }

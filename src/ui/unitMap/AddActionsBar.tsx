@@ -10,20 +10,29 @@ import { useIsWideLayout } from '@/ui/theme';
 
 import { createAddAreaAction } from './unitActions';
 
+interface AddActionsBarProps {
+  location: RecordLocation;
+  /** Makes "Add area" the screen's primary action. */
+  isMapEmpty: boolean;
+}
+
 /** Adds to `location`. A phone has no room for "Add area" here, and shows it below the list. */
-export function AddActionsBar({ location }: { location: RecordLocation }): ReactElement {
+export function AddActionsBar({ location, isMapEmpty }: AddActionsBarProps): ReactElement {
   const { unit, area, container } = location;
   const isWide = useIsWideLayout();
   return (
     <BottomBar>
-      {isWide && <Button variant="secondary" {...createAddAreaAction(unit.id)} />}
+      {isWide && (
+        <Button variant={isMapEmpty ? 'primary' : 'secondary'} {...createAddAreaAction(unit.id)} />
+      )}
       <Button
         variant="secondary"
         label={unitMapText.addContainer}
         onPress={() => router.push(routes.newContainer((area ?? unit).id))}
       />
       <Button
-        icon={isWide ? undefined : Plus}
+        variant={isMapEmpty ? 'secondary' : 'primary'}
+        icon={isWide || isMapEmpty ? undefined : Plus}
         label={unitMapText.addItem}
         onPress={() => router.push(routes.newItem((container ?? area ?? unit).id))}
       />

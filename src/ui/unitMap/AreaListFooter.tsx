@@ -36,7 +36,11 @@ export function AreaListFooter({ unitId }: { unitId: string }): ReactElement {
           </View>
         )}
         {canEdit && !isWide && (
-          <Button variant="secondary" icon={Plus} {...createAddAreaAction(unitId)} />
+          <Button
+            variant={hasAreas ? 'secondary' : 'primary'}
+            icon={Plus}
+            {...createAddAreaAction(unitId)}
+          />
         )}
         {hasRows && (
           <View>

@@ -19,13 +19,15 @@ import { useMeasuredSize } from '@/ui/map/useMeasuredSize';
 import { createThemedStyles, MIN_TOUCH_TARGET, PRESSED_OPACITY, radii } from '@/ui/theme';
 
 const HANDLE_HEIGHT = 32;
-const MIN_SHEET_RATIO = 0.32;
-const MAX_SHEET_RATIO = 0.55;
+const MIN_RESTING_PERCENT = 32;
+const MAX_RESTING_PERCENT = 55;
 /** The sheet counts as raised once it has travelled this share of the way up. */
 const RAISED_INDEX = 0.02;
 
 interface BottomSheetLayoutProps {
   unitSize: UnitSize;
+  /** Gives the list its largest resting height, because it then holds the next step. */
+  isMapEmpty: boolean;
   map: ReactNode;
   list: ReactNode;
   /** Raises the sheet when it turns true, and lowers it when it turns false. */
@@ -35,6 +37,7 @@ interface BottomSheetLayoutProps {
 /** The list rests on the height that the unit's proportions leave, and can cover the map. */
 export function BottomSheetLayout({
   unitSize,
+  isMapEmpty,
   map,
   list,
   isListFocused,
@@ -42,14 +45,13 @@ export function BottomSheetLayout({
   const styles = useStyles();
   const { width, height, onLayout } = useMeasuredSize();
   const floorHeight = ((width - 2 * MAP_PADDING) * unitSize.lengthFt) / unitSize.widthFt;
-  const restingHeight = Math.round(
-    clamp(
-      height - floorHeight - 2 * MAP_PADDING,
-      height * MIN_SHEET_RATIO,
-      height * MAX_SHEET_RATIO,
-    ),
-  );
-  const snapPoints = useMemo(() => [restingHeight, height], [restingHeight, height]);
+  const sparePercent = Math.floor(100 * (1 - (floorHeight + 2 * MAP_PADDING) / height));
+  const restingPercent = isMapEmpty
+    ? MAX_RESTING_PERCENT
+    : clamp(sparePercent, MIN_RESTING_PERCENT, MAX_RESTING_PERCENT);
+  const restingHeight = (height * restingPercent) / 100;
+  // Snap points in points would reach the sheet after its own measurement, and can misplace it.
+  const snapPoints = useMemo(() => [`${restingPercent}%`, '100%'], [restingPercent]);
 
   return (
     <View testID="map-layout" onLayout={onLayout} style={styles.layout}>
@@ -69,7 +71,11 @@ export function BottomSheetLayout({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <SheetContent restingHeight={restingHeight} raisedHeight={height} isLoweredByBack={!isListFocused}>
+            <SheetContent
+              restingHeight={restingHeight}
+              raisedHeight={height}
+              isLoweredByBack={!isListFocused}
+            >
               {list}
             </SheetContent>
           </BottomSheet>
@@ -99,7 +105,12 @@ interface SheetContentProps extends PropsWithChildren {
 }
 
 /** Bounds the list to the visible part of the sheet, so every row can scroll into view. */
-function SheetContent({ restingHeight, raisedHeight, isLoweredByBack, children }: SheetContentProps): ReactElement {
+function SheetContent({
+  restingHeight,
+  raisedHeight,
+  isLoweredByBack,
+  children,
+}: SheetContentProps): ReactElement {
   const { collapse } = useBottomSheet();
   const isRaised = useIsSheetRaised();
   useHardwareBack(isRaised && isLoweredByBack ? collapse : undefined);

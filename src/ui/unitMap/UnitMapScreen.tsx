@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Unit } from '@/core/records';
 import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { mapText, unitMapText } from '@/i18n/map';
-import { recordText } from '@/i18n/records';
-import { Chip, IconButton, Screen } from '@/ui/components';
+import { IconButton, Screen } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 import { MissingRecordScreen, SelectionBar, useSelection, useTagFilter } from '@/ui/records';
 import { SyncStatusChip } from '@/ui/sync/SyncStatusChip';
@@ -25,6 +22,7 @@ import { TagFilterBar } from './TagFilterBar';
 import { UnitMap } from './UnitMap';
 import { UnitMenu } from './UnitMenu';
 import { useAreaList } from './useAreaList';
+import { ViewOnlyBar } from './ViewOnlyBar';
 
 interface UnitMapScreenProps {
   unitId: string;
@@ -66,6 +64,7 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
     selection.selectIds([]);
   }
 
+  const isMapEmpty = inventory.getTotals(unit.id).areaCount === 0;
   const map = <UnitMap unit={unit} list={list} />;
   const areaList = (
     <>
@@ -76,22 +75,18 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
   const editBar = selection.isActive ? (
     <SelectionBar selection={selection} listSelectableIds={listSelectableIds} />
   ) : (
-    <AddActionsBar location={list.activeLocation} />
+    <AddActionsBar location={list.activeLocation} isMapEmpty={isMapEmpty} />
   );
+  const actionBar = canEdit ? editBar : <ViewOnlyBar />;
 
   return (
     <Screen
       layout="fullWidth"
       title={unit.name}
-      footer={canEdit && !isWide && editBar}
+      footer={!isWide && actionBar}
       actions={
         <>
           {isWide && <SyncStatusChip />}
-          {!canEdit && (
-            <View>
-              <Chip icon={Eye} label={recordText.viewOnly} />
-            </View>
-          )}
           <IconButton
             icon={Search}
             label={unitMapText.search}
@@ -113,10 +108,11 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
       }
     >
       {isWide ? (
-        <SideBySideLayout map={map} list={areaList} actionBar={canEdit && editBar} />
+        <SideBySideLayout map={map} list={areaList} actionBar={actionBar} />
       ) : (
         <BottomSheetLayout
           unitSize={unit}
+          isMapEmpty={isMapEmpty}
           map={map}
           list={areaList}
           isListFocused={selection.isActive}

@@ -42,7 +42,12 @@ export function ResizeDiagram({
   return (
     <View style={styles.diagram}>
       <View aria-hidden>
-        <FloorPlan floor={newFloor} areas={scaledAreas} viewport={viewport} clip={getViewBounds(SIZE)}>
+        <FloorPlan
+          floor={newFloor}
+          areas={scaledAreas}
+          viewport={viewport}
+          clip={getViewBounds(SIZE)}
+        >
           <Rect
             x={x}
             y={y}

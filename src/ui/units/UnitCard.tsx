@@ -38,6 +38,10 @@ export function UnitCard({ unit }: { unit: Unit }): ReactElement {
 
   const areas = inventory.listChildren(unit.id, 'area');
   const size = formatSize(unit.widthFt, unit.lengthFt, lengthUnit);
+  const floorUse =
+    areas.length === 0
+      ? unitsText.noAreas
+      : unitsText.floorUsed(100 * getFloorCoverage(unit, areas));
   const mapWidth = windowWidth / fontScale < NARROW_WINDOW_WIDTH ? NARROW_MAP_WIDTH : MAP_WIDTH;
   const proportionalHeight = Math.round((mapWidth * unit.lengthFt) / unit.widthFt);
   const mapHeight = clamp(proportionalHeight, MIN_MAP_HEIGHT, MAX_MAP_HEIGHT);
@@ -59,13 +63,10 @@ export function UnitCard({ unit }: { unit: Unit }): ReactElement {
             <AppText variant="secondary">
               {unitsText.summary(size, inventory.getTotals(unit.id).itemCount)}
             </AppText>
-            <AppText variant="secondary">
-              {areas.length === 0
-                ? unitsText.noAreas
-                : unitsText.floorUsed(100 * getFloorCoverage(unit, areas))}
-            </AppText>
-            {grant && (grant.access !== 'owner' || grant.memberCount > 0) && (
+            {grant && (grant.access !== 'owner' || grant.memberCount > 0) ? (
               <Chip icon={Users} label={unitsText.shared(grant.access, grant.memberCount)} />
+            ) : (
+              <AppText variant="secondary">{floorUse}</AppText>
             )}
             {isDeviceOnly && <Chip icon={Smartphone} label={unitsText.deviceOnly} />}
           </>

@@ -37,10 +37,13 @@ test('tapping free floor clears the highlight', async () => {
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
-test('a screen reader can select an area on the map', async () => {
+test.each([
+  ['TalkBack', 'accessibilityAction'],
+  ['VoiceOver', 'accessibilityTap'],
+])('%s can select an area on the map', async (_screenReader, eventName) => {
   await openMap();
 
-  fireEvent(getCampingArea(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  fireEvent(getCampingArea(), eventName);
 
   await waitFor(() => expect(getCampingArea()).toBeChecked());
 });
@@ -121,6 +124,15 @@ test('Select all under a tag filter deletes only the tagged items', async () => 
     containerCount: 7,
     itemCount: 13,
   });
+});
+
+test('an editor gets a menu with Edit unit and without History', async () => {
+  await openMap(unit, { grants: [buildGrant(unit.id, { access: 'edit' })] });
+
+  await pressButton('More actions');
+
+  expect(await screen.findByText('Edit unit')).toBeOnTheScreen();
+  expect(screen.queryByText('History')).toBeNull();
 });
 
 test('a viewer gets no edit control, and a menu without Export', async () => {
