@@ -64,7 +64,7 @@ export const layoutEditorText = {
   newArea: 'New area',
   name: 'Name',
   namePlaceholder: 'Back shelves',
-  color: 'Color',
+  color: 'Colour',
   width: 'Width',
   length: 'Length',
   fromLeft: 'From the left',

@@ -1,6 +1,6 @@
+import { screen } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { measureMap } from '@/testing/mapActions';
 import { buildUnit } from '@/testing/recordBuilders';
 import { renderApp } from '@/testing/renderApp';
 
@@ -23,7 +23,7 @@ test.each([
 ])('%s captures only worklets and the functions it schedules', async (testId, scheduledNames) => {
   const unit = buildUnit();
   await renderApp({ route: `/unit/${unit.id}/layout`, records: [unit] });
-  await measureMap();
+  await screen.findByTestId('map-canvas');
 
   const callbacks = Object.entries(getByGestureTestId(testId).handlers);
   const names = callbacks.flatMap(([name, callback]) => listNonWorklets(callback, name));
