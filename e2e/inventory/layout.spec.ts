@@ -5,6 +5,8 @@ import { getButton, getTextbox } from '../support/controls';
 import { dragAndDrop, getMapArea, measureElement, pinchOpen, startDrag } from '../support/map';
 
 const DANGER_COLOR = 'rgb(179, 54, 26)';
+/** The size in points to which the map enlarges a small area. */
+const REVEALED_SIDE = 72;
 
 const unit = buildUnit();
 const camping = buildArea(unit.id, { name: 'Camping', bounds: { x: 0, y: 0, w: 4, h: 4 } });
@@ -116,10 +118,11 @@ test('an area in a 200 × 200 ft unit is dragged by half a foot', async ({ page 
   await openApp(page, { route, records: [largeUnit, safe] });
   await page.getByRole('button', { name: /^Choose an area/ }).click();
   await page.getByRole('button', { name: /^Safe/ }).click();
-  await expect(getButton(page, 'Zoom out')).toBeVisible();
-  const { center, width: pointsPerFoot } = await measureElement(getMapArea(page, 'Safe'));
+  const area = getMapArea(page, 'Safe');
+  await expect.poll(async () => (await area.boundingBox())?.width).toBeCloseTo(REVEALED_SIDE);
+  const { center } = await measureElement(area);
 
-  await dragAndDrop(page, center, { x: 0.5 * pointsPerFoot, y: 0 });
+  await dragAndDrop(page, center, { x: REVEALED_SIDE / 2, y: 0 });
 
   await getButton(page, 'Edit Safe').click();
   await expect(getTextbox(page, 'From the left')).toHaveValue('150.5');

@@ -4,7 +4,7 @@ import type { Size } from './viewport';
 export const AREA_LABEL_TYPE = { fontSize: 14, smallFontSize: 12, lineHeight: 17 };
 
 /** Average character widths in em, which spare measuring up to 500 labels on each redraw. */
-const NAME_CHARACTER_WIDTH = 0.58;
+const NAME_CHARACTER_WIDTH = 0.61;
 const DETAIL_CHARACTER_WIDTH = 0.48;
 const HORIZONTAL_PADDING = 4;
 const VERTICAL_PADDING = 1;

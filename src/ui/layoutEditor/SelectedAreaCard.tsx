@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePreferences } from '@/hooks/usePreferences';
-import { layoutEditorText, mapText } from '@/i18n/map';
+import { layoutEditorText } from '@/i18n/map';
 import { formatLength } from '@/i18n/measurement';
-import { AppText, Icon, ListRow, RowGroup, Sheet, type ListRowProps } from '@/ui/components';
-import type { MapArea } from '@/ui/map/MapDrawing';
+import { AppText, Icon, ListRow, RowGroup, type ListRowProps } from '@/ui/components';
+import { AreaPicker } from '@/ui/map/AreaPicker';
+import { describeMapArea, type MapArea } from '@/ui/map/MapDrawing';
 import { AreaDot } from '@/ui/records';
 import { centeredColumnStyle, spacing } from '@/ui/theme';
 
@@ -58,28 +58,14 @@ export function SelectedAreaCard({
         subtitle={layoutEditorText.noSelectionHint}
         onPress={() => setIsListOpen(true)}
       />
-      <Sheet
+      <AreaPicker
         isVisible={isListOpen}
-        layout="fixed"
         title={layoutEditorText.noSelectionTitle}
+        areas={areas}
+        describeArea={describeMapArea}
+        onSelect={onChoose}
         onClose={() => setIsListOpen(false)}
-      >
-        <FlashList
-          data={areas}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item: area }) => (
-            <ListRow
-              leading={<AreaDot color={area.color} />}
-              title={area.name}
-              trailing={area.isInvalid ? mapText.needsFixing : area.detail}
-              onPress={() => {
-                setIsListOpen(false);
-                onChoose(area);
-              }}
-            />
-          )}
-        />
-      </Sheet>
+      />
     </>
   );
 }

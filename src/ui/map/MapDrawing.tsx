@@ -33,6 +33,10 @@ interface MapDrawingProps extends MapContent {
 /** TalkBack's double tap. VoiceOver's arrives as `onAccessibilityTap`. */
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
+export function describeMapArea({ isInvalid, detail }: MapArea): string {
+  return isInvalid ? mapText.needsFixing : detail;
+}
+
 /**
  * Draws the map at `viewport`, inside the inverse of that viewport. The two change in one commit,
  * so a redraw never moves the map under its parent's live transform.
@@ -53,7 +57,7 @@ export function MapDrawing({
   const renderLabel = (area: MapArea): ReactElement | null => {
     const bounds = getLabelBounds(frame, toScreenBounds(viewport, area.bounds));
     if (!doBoundsOverlap(bounds, clip)) return null;
-    const detail = area.isInvalid ? mapText.needsFixing : area.detail;
+    const detail = describeMapArea(area);
     return (
       <View
         key={area.id}

@@ -1,6 +1,6 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import Shrink from 'lucide-react-native/icons/shrink';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -40,11 +40,15 @@ export function ZoomControls({
             label={mapText.showWholeUnit}
             onPress={() => settleViewport(fitViewport(frame))}
           />
-          <IconButton icon={Minus} label={mapText.zoomOut} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+          <IconButton
+            icon={ZoomOut}
+            label={mapText.zoomOut}
+            onPress={() => zoomBy(1 / ZOOM_STEP)}
+          />
         </>
       )}
       <IconButton
-        icon={Plus}
+        icon={ZoomIn}
         label={mapText.zoomIn}
         isDisabled={drawnViewport.scale >= getMaxScale(frame)}
         onPress={() => zoomBy(ZOOM_STEP)}

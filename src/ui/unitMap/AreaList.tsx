@@ -42,7 +42,7 @@ export function AreaList({
   function renderRow({ item: row }: { item: AreaListRow }): ReactElement {
     const highlightedId = row.type === 'group' ? activeLocation.area?.id : activeId;
     const props = {
-      isHighlighted: row.record.id === highlightedId,
+      isHighlighted: !selection.isActive && row.record.id === highlightedId,
       selection,
       onToggle: toggleRow,
     };

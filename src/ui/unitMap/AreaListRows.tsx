@@ -28,14 +28,9 @@ interface RowProps<Row> {
   onToggle: (row: GroupRow | ContainerRow) => void;
 }
 
-export function GroupListRow({
-  row,
-  isHighlighted,
-  selection,
-  onToggle,
-}: RowProps<GroupRow>): ReactElement {
+export function GroupListRow({ row, isHighlighted, onToggle }: RowProps<GroupRow>): ReactElement {
   const area = row.record.type === 'area' ? row.record : undefined;
-  const hasMenu = area && isHighlighted && !selection.isActive;
+  const hasMenu = area && isHighlighted;
   return (
     <View>
       <ListRow

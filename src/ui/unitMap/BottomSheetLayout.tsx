@@ -26,8 +26,8 @@ const RAISED_INDEX = 0.02;
 
 interface BottomSheetLayoutProps {
   unitSize: UnitSize;
-  /** Gives the list its largest resting height, because it then holds the next step. */
-  isMapEmpty: boolean;
+  /** Gives the list its largest resting height, whatever the unit's proportions. */
+  isListTall: boolean;
   map: ReactNode;
   list: ReactNode;
   /** Raises the sheet when it turns true, and lowers it when it turns false. */
@@ -37,7 +37,7 @@ interface BottomSheetLayoutProps {
 /** The list rests on the height that the unit's proportions leave, and can cover the map. */
 export function BottomSheetLayout({
   unitSize,
-  isMapEmpty,
+  isListTall,
   map,
   list,
   isListFocused,
@@ -46,7 +46,7 @@ export function BottomSheetLayout({
   const { width, height, onLayout } = useMeasuredSize();
   const floorHeight = ((width - 2 * MAP_PADDING) * unitSize.lengthFt) / unitSize.widthFt;
   const sparePercent = Math.floor(100 * (1 - (floorHeight + 2 * MAP_PADDING) / height));
-  const restingPercent = isMapEmpty
+  const restingPercent = isListTall
     ? MAX_RESTING_PERCENT
     : clamp(sparePercent, MIN_RESTING_PERCENT, MAX_RESTING_PERCENT);
   const restingHeight = (height * restingPercent) / 100;

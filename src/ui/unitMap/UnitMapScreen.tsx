@@ -69,7 +69,13 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
   const areaList = (
     <>
       {isFilterOpen && <TagFilterBar {...tagFilter} onClose={() => setIsFilterOpen(false)} />}
-      <AreaList list={list} selection={selection} footer={<AreaListFooter unitId={unit.id} />} />
+      {/* A new key resets the scroll position for each tag. */}
+      <AreaList
+        key={tagFilter.selectedTag}
+        list={list}
+        selection={selection}
+        footer={<AreaListFooter unitId={unit.id} />}
+      />
     </>
   );
   const editBar = selection.isActive ? (
@@ -112,7 +118,7 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
       ) : (
         <BottomSheetLayout
           unitSize={unit}
-          isMapEmpty={isMapEmpty}
+          isListTall={isMapEmpty || isFilterOpen}
           map={map}
           list={areaList}
           isListFocused={selection.isActive}

@@ -10,16 +10,16 @@ import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
-import type { RecordLocation } from '@/core/records';
+import type { Area, RecordLocation } from '@/core/records';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
-import { unitMapText } from '@/i18n/map';
+import { mapText, unitMapText } from '@/i18n/map';
 import { recordText, selectionText, tagText } from '@/i18n/records';
 import { unitEditorText } from '@/i18n/units';
 import { ActionMenu } from '@/ui/components';
+import { AreaPicker } from '@/ui/map/AreaPicker';
 import { routes } from '@/ui/navigation/routes';
-import { LocationPicker } from '@/ui/records';
 
 import { createLinkAction, listBulkEntryActions } from './unitActions';
 
@@ -37,20 +37,18 @@ export function UnitMenu({
 }: UnitMenuProps): ReactElement {
   const { canEdit, isOwner } = useUnitAccess(unit.id);
   const { formatMoney } = useCurrency();
-  const { areaCount, containerCount, itemCount, valueCents } = useInventory().getTotals(unit.id);
+  const inventory = useInventory();
+  const { areaCount, containerCount, itemCount, valueCents } = inventory.getTotals(unit.id);
   const [isAreaPickerOpen, setIsAreaPickerOpen] = useState(false);
 
-  function openScanToPlace(areaId: string): void {
-    setIsAreaPickerOpen(false);
-    router.push(routes.scanToPlace(areaId));
-  }
+  const openScanToPlace = ({ id }: Area): void => router.push(routes.scanToPlace(id));
 
   const entryActions = [
     ...listBulkEntryActions((area ?? unit).id, container?.id),
     areaCount > 0 && {
       label: unitMapText.scanToPlace,
       icon: ScanLine,
-      onPress: () => (area ? openScanToPlace(area.id) : setIsAreaPickerOpen(true)),
+      onPress: () => (area ? openScanToPlace(area) : setIsAreaPickerOpen(true)),
     },
     createLinkAction(unitMapText.printLabels, Printer, routes.labels([unit.id])),
     containerCount + itemCount > 0 && {
@@ -80,11 +78,11 @@ export function UnitMenu({
           canEdit && createLinkAction(unitEditorText.editTitle, Pencil, routes.editUnit(unit.id)),
         ]}
       />
-      <LocationPicker
+      <AreaPicker
         isVisible={isAreaPickerOpen}
         title={unitMapText.chooseScanArea}
-        recordType="area"
-        units={[unit]}
+        areas={inventory.listChildren(unit.id, 'area')}
+        describeArea={({ id }) => mapText.itemCount(inventory.getTotals(id).itemCount)}
         onSelect={openScanToPlace}
         onClose={() => setIsAreaPickerOpen(false)}
       />

@@ -17,10 +17,9 @@ import {
   Button,
   GroupedRow,
   listContentStyle,
-  ListRow,
   Sheet,
 } from '@/ui/components';
-import { AreaDot } from '@/ui/records';
+import { AreaRow } from '@/ui/map/AreaRow';
 import { spacing } from '@/ui/theme';
 
 import { ResizeDiagram } from './ResizeDiagram';
@@ -89,9 +88,8 @@ export function ResizePreviewSheet({
         ListHeaderComponent={header}
         renderItem={({ item: { name, color, bounds, oldBounds, isInvalid }, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
-            <ListRow
-              leading={<AreaDot color={color} />}
-              title={name}
+            <AreaRow
+              area={{ name, color, bounds }}
               subtitle={resizePreviewText.oldSize(formatSize(oldBounds.w, oldBounds.h, lengthUnit))}
               trailing={
                 <AppText variant="label" color={isInvalid ? 'danger' : 'textPrimary'}>

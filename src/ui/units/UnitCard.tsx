@@ -14,6 +14,7 @@ import { useRecordStore } from '@/hooks/useRecordStore';
 import { useStoreDocument } from '@/hooks/useStoreDocument';
 import { formatSize } from '@/i18n/measurement';
 import { unitsText } from '@/i18n/units';
+import { isUnitLocalOnly } from '@/services/sync';
 import { AppText, Chip, ListRow, RowGroup } from '@/ui/components';
 import { MiniMap } from '@/ui/map/MiniMap';
 import { routes } from '@/ui/navigation/routes';
@@ -31,10 +32,7 @@ export function UnitCard({ unit }: { unit: Unit }): ReactElement {
   const store = useRecordStore();
   const inventory = useInventory();
   const grant = useStoreDocument(unitGrantsDocument)[unit.id];
-  const isDeviceOnly = useSyncExternalStore(
-    store.subscribe,
-    () => store.getEntry(unit.id)?.rejectionReason === 'plan_limit',
-  );
+  const isDeviceOnly = useSyncExternalStore(store.subscribe, () => isUnitLocalOnly(store, unit.id));
 
   const areas = inventory.listChildren(unit.id, 'area');
   const size = formatSize(unit.widthFt, unit.lengthFt, lengthUnit);

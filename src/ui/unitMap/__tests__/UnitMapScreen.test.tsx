@@ -94,7 +94,7 @@ test('asks for an area before Scan to place when none is selected', async () => 
 
   await pressButton('More actions');
   await pressButton('Scan to place');
-  await pressControl('radio', /^Kitchen/);
+  await pressButton(/^Kitchen/);
 
   expect(screen).toHavePathname(`/area/${sample.kitchen.id}/scan`);
 });
