@@ -53,6 +53,22 @@ test('captures each item with one tap, and switches boxes with none', async ({ p
   await expect(page.getByRole('button', { name: 'Unnamed item' }).locator('img')).toHaveCount(2);
 });
 
+test('names a captured item afterwards, and it stays in its box', async ({ page }) => {
+  await openApp(page, { route: `/container/${boxes[0].id}`, records });
+  await chooseMenuAction(page, 'Rapid capture');
+  await getButton(page, 'Take photo').click();
+  await expect(page.getByText('1 item added')).toBeVisible();
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Name them').click();
+  await getTextbox(page, 'Name').fill('Kettle');
+  await page.keyboard.press('Enter');
+  await expect(getTextbox(page, 'Name')).toBeHidden();
+
+  await page.goto(`/container/${boxes[0].id}`);
+  await expect(page.getByRole('button', { name: 'Kettle' }).locator('img')).toBeVisible();
+});
+
 test('places each scanned box without a tap', async ({ page }) => {
   await openApp(page, { route: `/unit/${unit.id}`, records });
   await page.getByRole('radio', { name: /^Camping/ }).click();
