@@ -1,7 +1,7 @@
 /** How long a code must be out of view before it counts as a new scan. */
 export const RESCAN_DELAY_MS = 2000;
 
-export interface ScanFilter {
+interface ScanFilter {
   /** Records a camera frame that holds `code`, and returns whether it starts a new scan. */
   acceptCode: (code: string, timeMs: number) => boolean;
   /** Keeps ignoring the last code after the camera was off, in case it is still in view. */

@@ -4,7 +4,7 @@ import { getLabelsPerPage, type SheetFormat } from './sheetFormats';
 
 export const MAX_PRINTER_OFFSET_MM = 5;
 
-export interface SheetOptions {
+interface SheetOptions {
   format: SheetFormat;
   /** Number of labels at the start of the first page that are already used. */
   skippedCount: number;

@@ -1,9 +1,9 @@
-export interface FittedText {
+interface FittedText {
   fontSize: number;
   lines: string[];
 }
 
-export interface TextBox {
+interface TextBox {
   width: number;
   height: number;
   maxFontSize: number;

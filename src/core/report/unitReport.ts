@@ -25,7 +25,7 @@ export interface ReportSection {
   totals: ValueTotals;
 }
 
-export interface TagTotals {
+interface TagTotals {
   tag: string;
   totals: ValueTotals;
 }

@@ -17,7 +17,7 @@ interface Shot {
   sourceUri?: string;
 }
 
-export interface CaptureState {
+interface CaptureState {
   savingCount: number;
   failures: readonly { shot: Shot; error: unknown }[];
   /** The items that this queue has created, oldest first. */

@@ -13,7 +13,7 @@ const THUMBNAIL_BUDGET_BYTES = 8_000_000;
 const REDUCED_LONG_EDGE_PX = 160;
 const REDUCED_THUMBNAIL_PATH = `${TEMPORARY_DIRECTORY}/report-thumbnail.jpg`;
 
-export interface ReportThumbnail {
+interface ReportThumbnail {
   photo: Photo;
   fileUri: string;
 }

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { showError } from '@/ui/feedback';
 
-export interface CameraAccess {
+interface CameraAccess {
   /** `blocked` can only be changed in the system settings. */
   permissionStatus: 'loading' | 'granted' | 'requestable' | 'blocked';
   requestPermission: () => void;
