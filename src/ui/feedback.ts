@@ -16,19 +16,22 @@ export function findPlansAction(problem: InventoryProblem): Action | undefined {
   };
 }
 
-export function showError(error: unknown, message: string = describeError(error)): void {
-  const action = error instanceof InventoryError ? findPlansAction(error.problem) : undefined;
-  showToast({ message, tone: 'danger', action });
+function findErrorAction(error: unknown): Action | undefined {
+  return error instanceof InventoryError ? findPlansAction(error.problem) : undefined;
 }
 
-/** A failed `undo` wrote nothing, so its error offers another attempt. */
+export function showError(error: unknown, message: string = describeError(error)): void {
+  showToast({ message, tone: 'danger', action: findErrorAction(error) });
+}
+
+/** A failed `undo` wrote nothing, so its error offers another attempt, or Plans at a limit. */
 export function showUndoToast(message: string, undo: Undo): void {
   async function runUndo(): Promise<void> {
     try {
       await undo();
       showToast({ message: commonText.undone });
     } catch (error) {
-      const action = { label: commonText.retry, onPress: runUndo };
+      const action = findErrorAction(error) ?? { label: commonText.retry, onPress: runUndo };
       showToast({ message: describeError(error), tone: 'danger', action });
     }
   }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '@/ui/theme';
 
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -29,12 +30,9 @@ export function Banner({
   actions = [],
 }: BannerProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(tone === 'info' ? undefined : (title ?? message));
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.banner, styles[tone]]}
-    >
+    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, styles[tone]]}>
       <Icon icon={icon} size={20} color={tone === 'danger' ? 'danger' : 'textPrimary'} />
       <View style={styles.content}>
         {title !== undefined && <AppText variant="label">{title}</AppText>}

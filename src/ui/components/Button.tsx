@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   createThemedStyles,
   DISABLED_OPACITY,
   MIN_TOUCH_TARGET,
-  PRESSED_OPACITY,
   radii,
   spacing,
   useTheme,
@@ -14,6 +13,7 @@ import {
 
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { PressableOpacity } from './PressableOpacity';
 import type { Action } from './types';
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger';
@@ -50,17 +50,15 @@ export function Button({
   const color = CONTENT_COLORS[variant];
   const hasFrame = variant === 'primary' || variant === 'secondary';
   return (
-    <Pressable
-      role="button"
+    <PressableOpacity
       aria-label={accessibleName}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
+      onPress={onPress}
+      style={[
         styles.button,
         hasFrame && styles.frame,
         styles[variant],
-        pressed && styles.pressed,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -70,7 +68,7 @@ export function Button({
       <AppText variant={hasFrame ? 'button' : 'bodyStrong'} color={color} style={styles.label}>
         {label}
       </AppText>
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -89,7 +87,6 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   text: {},
   danger: { justifyContent: 'flex-start' },
-  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,13 +1,13 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/ui/theme';
+import { spacing, useFontScale } from '@/ui/theme';
 
 const MIN_CELL_WIDTH = 104;
 
 /** Gives its children equal widths, and stacks them when large text leaves too little width. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const cellStyle = [styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }];
   return (
     <View style={styles.row}>

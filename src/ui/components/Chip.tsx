@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, View, type AccessibilityProps, type ViewProps } from 'react-native';
+import { View, type AccessibilityProps, type ViewProps } from 'react-native';
 
-import { createThemedStyles, MIN_TOUCH_TARGET, PRESSED_OPACITY, radii, spacing } from '@/ui/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/ui/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { PressableOpacity } from './PressableOpacity';
 
 const CONTENT_COLORS = { neutral: 'textPrimary', strong: 'onPrimary', danger: 'danger' } as const;
 
@@ -43,15 +44,15 @@ export function Chip({
 
   if (!onPress) return badge;
   return (
-    <Pressable
+    <PressableOpacity
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       {...accessibilityProps}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
+      onPress={onPress}
+      style={styles.touchTarget}
     >
       {badge}
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -63,7 +64,6 @@ export function ChipGroup({ style, ...viewProps }: ViewProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
-  pressed: { opacity: PRESSED_OPACITY },
   badge: {
     maxWidth: '100%',
     alignSelf: 'flex-start',

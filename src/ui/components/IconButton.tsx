@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import {
   createThemedStyles,
   DISABLED_OPACITY,
   MIN_TOUCH_TARGET,
-  PRESSED_OPACITY,
   radii,
   type ColorName,
 } from '@/ui/theme';
 
 import { Icon, type IconComponent } from './Icon';
+import { PressableOpacity } from './PressableOpacity';
 import type { Action } from './types';
 
 interface IconButtonProps extends Action {
@@ -31,20 +30,14 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
-      role="button"
+    <PressableOpacity
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.button,
-        styles[variant],
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      onPress={onPress}
+      style={[styles.button, styles[variant], isDisabled && styles.disabled]}
     >
       <Icon icon={icon} size={24} color={color} />
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -59,6 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
   plain: {},
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   filled: { backgroundColor: colors.primary },
-  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 }));

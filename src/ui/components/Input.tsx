@@ -5,6 +5,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import {
   createThemedStyles,
   fontFamilies,
+  MAX_FONT_SCALE,
   MIN_TOUCH_TARGET,
   radii,
   spacing,
@@ -12,6 +13,7 @@ import {
   useTheme,
 } from '@/ui/theme';
 
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -48,6 +50,7 @@ export function Input({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(errorMessage);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={[styles.field, style]}>
@@ -59,6 +62,7 @@ export function Input({
           accessibilityHint={errorMessage ?? hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.textPrimary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -80,13 +84,7 @@ export function Input({
       {isInvalid && (
         <View style={styles.error}>
           <Icon icon={CircleAlert} size={18} color="danger" />
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="secondary"
-            color="danger"
-            style={styles.errorText}
-          >
+          <AppText role="alert" variant="secondary" color="danger" style={styles.errorText}>
             {errorMessage}
           </AppText>
         </View>

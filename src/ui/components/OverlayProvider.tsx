@@ -1,80 +1,63 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
+import { useIsFocused, useNavigation } from 'expo-router';
 import {
-  createContext,
   useCallback,
-  useContext,
   useEffect,
-  useEffectEvent,
+  useMemo,
   useState,
+  type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
 } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { OverlayRegistryContext, type OverlayRegistry } from './overlayRegistry';
 import { Toast } from './Toast';
-
-/** Registers an open sheet and returns the function that unregisters it. */
-const RegisterSheetContext = createContext<(() => () => void) | undefined>(undefined);
-const IsFocusedContext = createContext(true);
-
-interface OverlayProviderProps {
-  /** Only the focused screen shows the toast. */
-  isFocused?: boolean;
-  children: ReactNode;
-}
 
 /**
  * Draws sheets and the toast above one screen. They are ordinary views rather than native modals,
  * because iOS refuses to present a form, picker or share sheet while a modal is still closing.
  */
-export function OverlayProvider({
-  isFocused = true,
-  children,
-}: OverlayProviderProps): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const hasOpenSheet = openSheetCount > 0;
-  const registerSheet = useCallback(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
-  }, []);
+export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [sheetCount, addSheetCount] = useSum();
+  const [bottomBarHeight, addBottomBarHeight] = useSum();
+  const registry = useMemo<OverlayRegistry>(
+    () => ({ registerSheet: () => addSheetCount(1), registerBottomBar: addBottomBarHeight }),
+    [addSheetCount, addBottomBarHeight],
+  );
+  const hasOpenSheet = sheetCount > 0;
+
+  // On iOS, a swipe in the sheet would otherwise dismiss the screen behind it.
+  useEffect(() => {
+    if (!hasOpenSheet) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, hasOpenSheet]);
 
   return (
-    <RegisterSheetContext value={registerSheet}>
-      <IsFocusedContext value={isFocused}>
-        <PortalProvider shouldAddRootHost={false}>
-          <View style={styles.fill}>
-            <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.fill}>
-              {children}
-            </View>
-            <PortalHost name="root" />
-            {isFocused && <Toast edge={hasOpenSheet ? 'top' : 'bottom'} />}
+    <OverlayRegistryContext value={registry}>
+      <PortalProvider shouldAddRootHost={false}>
+        <View style={styles.fill}>
+          <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.fill}>
+            {children}
           </View>
-        </PortalProvider>
-      </IsFocusedContext>
-    </RegisterSheetContext>
+          <PortalHost name="root" />
+          {isFocused && <Toast hasOpenSheet={hasOpenSheet} bottomBarHeight={bottomBarHeight} />}
+        </View>
+      </PortalProvider>
+    </OverlayRegistryContext>
   );
 }
 
-/** Hides the screen from assistive technology while the calling component is mounted. */
-export function useSheetRegistration(): void {
-  const registerSheet = useContext(RegisterSheetContext);
-  useEffect(() => registerSheet?.(), [registerSheet]);
-}
-
-/** While the screen is focused, Android's Back calls `onBack`, if given, instead of navigating. */
-export function useHardwareBack(onBack: (() => void) | undefined): void {
-  const isEnabled = useContext(IsFocusedContext) && onBack !== undefined;
-  // The newest subscription handles the press, so a new `onBack` must not subscribe again.
-  const handleBack = useEffectEvent(() => onBack?.());
-
-  useEffect(() => {
-    if (!isEnabled) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
+/** Returns a sum, and a function that adds to it and returns the matching subtraction. */
+function useSum(): [sum: number, addAmount: (amount: number) => () => void] {
+  const [sum, setSum] = useState(0);
+  const addAmount = useCallback((amount: number) => {
+    setSum((currentSum) => currentSum + amount);
+    return () => setSum((currentSum) => currentSum - amount);
+  }, []);
+  return [sum, addAmount];
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -22,7 +22,7 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'variant'> {
   /**
    * `scroll`: a centered column that scrolls, with margins and gaps between its children.
    * `fixed`: a centered column without margins, for content that scrolls itself.
-   * `fullWidth`: like `fixed`, across the whole window.
+   * `fullWidth`: like `fixed`, across the whole window, and not resized by the keyboard.
    */
   layout?: 'scroll' | 'fixed' | 'fullWidth';
   /** Stays at the bottom, above the keyboard. Usually a `BottomBar`. */
@@ -50,7 +50,7 @@ export function Screen({
       {layout === 'scroll' ? (
         <ScrollingBody footer={footer}>{children}</ScrollingBody>
       ) : (
-        <FixedBody footer={footer}>
+        <FixedBody footer={footer} avoidsKeyboard={layout === 'fixed'}>
           <View style={[styles.fill, columnStyle]}>{children}</View>
         </FixedBody>
       )}
@@ -87,11 +87,16 @@ function ScrollingBody({ footer, children }: BodyProps): ReactElement {
   );
 }
 
-function FixedBody({ footer, children }: BodyProps): ReactElement {
+function FixedBody({
+  footer,
+  avoidsKeyboard,
+  children,
+}: BodyProps & { avoidsKeyboard: boolean }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
       automaticOffset
       behavior="padding"
       keyboardVerticalOffset={-bottom}

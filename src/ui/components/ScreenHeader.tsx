@@ -1,14 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { commonText } from '@/i18n/common';
 import { goBack } from '@/ui/navigation/goBack';
-import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from '@/ui/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@/ui/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { PressableOpacity } from './PressableOpacity';
 
 export interface ScreenHeaderProps {
   /** The leading control. A `tab` header has none and shows a large title. */
@@ -33,13 +34,9 @@ export function ScreenHeader({
       )}
       {variant === 'close' && <IconButton icon={X} label={commonText.close} onPress={onBack} />}
       {variant === 'cancel' && (
-        <Pressable
-          role="button"
-          onPress={() => onBack()}
-          style={({ pressed }) => [styles.cancelButton, pressed && styles.pressed]}
-        >
+        <PressableOpacity onPress={onBack} style={styles.cancelButton}>
           <AppText>{commonText.cancel}</AppText>
-        </Pressable>
+        </PressableOpacity>
       )}
       <View style={variant === 'tab' ? styles.tabTitle : styles.title}>
         {title !== undefined && (
@@ -71,7 +68,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   title: { flex: 1, paddingHorizontal: spacing.sm },
   tabTitle: { flexGrow: 1, paddingLeft: spacing.md, paddingRight: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center' },

@@ -1,9 +1,18 @@
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type Text,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, SlideInDown, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonText } from '@/i18n/common';
@@ -11,7 +20,9 @@ import { centeredColumnStyle, createThemedStyles, radii, spacing } from '@/ui/th
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useHardwareBack, useSheetRegistration } from './OverlayProvider';
+import { useSheetRegistration } from './overlayRegistry';
+import { useDismissGesture } from './useDismissGesture';
+import { useHardwareBack } from './useHardwareBack';
 
 const ANIMATION_DURATION_MS = 200;
 
@@ -56,8 +67,12 @@ function SheetPanel({
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const titleRef = useInitialAccessibilityFocus();
   useSheetRegistration();
   useHardwareBack(onClose);
+  const { gesture, translationY } = useDismissGesture(onClose);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
+  const heightStyle = layout === 'fixed' ? styles.fill : styles.shrink;
 
   return (
     <View
@@ -76,49 +91,84 @@ function SheetPanel({
         pointerEvents="box-none"
         style={styles.column}
       >
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
-          style={[styles.panel, layout === 'fixed' && styles.fill]}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={commonText.close} onPress={onClose} />
-          </View>
-          {layout === 'fixed' ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
-              {children}
-            </ScrollView>
-          )}
-          {footer || <View style={{ height: insets.bottom }} />}
+        <Animated.View entering={SlideInDown.duration(ANIMATION_DURATION_MS)} style={heightStyle}>
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, heightStyle, dragStyle]}
+          >
+            <GestureDetector gesture={gesture}>
+              <View>
+                <View style={styles.dragHandle} />
+                <View style={styles.header}>
+                  <AppText
+                    ref={titleRef}
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={2}
+                    style={styles.fill}
+                  >
+                    {title}
+                  </AppText>
+                  <IconButton icon={X} label={commonText.close} onPress={onClose} />
+                </View>
+              </View>
+            </GestureDetector>
+            {layout === 'fixed' ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles[layout]}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer || <View style={{ height: insets.bottom }} />}
+          </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
   );
 }
 
+/** Moves screen reader focus to the referenced text once the panel has slid onto the screen. */
+function useInitialAccessibilityFocus(): RefObject<Text | null> {
+  const textRef = useRef<Text>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (textRef.current) AccessibilityInfo.sendAccessibilityEvent(textRef.current, 'focus');
+    }, ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return textRef;
+}
+
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   overlay: { overflow: 'hidden' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   column: { ...centeredColumnStyle, flex: 1, justifyContent: 'flex-end' },
   panel: {
-    flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  dragHandle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },

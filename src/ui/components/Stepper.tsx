@@ -7,8 +7,8 @@ import { commonText } from '@/i18n/common';
 import { formatNumber } from '@/i18n/counts';
 import { createThemedStyles, radii } from '@/ui/theme';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 
 interface StepperProps {
   /** Completes the button names: "Increase <label>". */
@@ -39,9 +39,9 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText variant="bodyStrong" aria-live="polite" style={styles.value}>
+      <LiveText variant="bodyStrong" style={styles.value}>
         {formatValue(value)}
-      </AppText>
+      </LiveText>
       <IconButton
         icon={Plus}
         label={commonText.increase(label)}

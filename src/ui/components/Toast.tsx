@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonText } from '@/i18n/common';
@@ -10,7 +10,6 @@ import {
   createThemedStyles,
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_TARGET,
-  PRESSED_OPACITY,
   radii,
   spacing,
 } from '@/ui/theme';
@@ -18,15 +17,20 @@ import {
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { PressableOpacity } from './PressableOpacity';
 import { dismissToast, runToastAction, useToastStore } from './toastStore';
 
-/** Clears the tab bar and a bottom bar at the default text size. */
-const BOTTOM_OFFSET = 84;
+interface ToastProps {
+  hasOpenSheet: boolean;
+  /** The combined height of the tab bar and the screen's bottom bar. */
+  bottomBarHeight: number;
+}
 
-export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null {
+/** Sits above the bottom bars, or at the top where it would cover a sheet or the focused field. */
+export function Toast({ hasOpenSheet, bottomBarHeight }: ToastProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const toast = useToastStore((state) => state.toast);
 
   if (!toast) return null;
@@ -34,15 +38,11 @@ export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null
   const { message, action, tone = 'neutral' } = toast;
   const color = tone === 'danger' ? 'textPrimary' : 'onPrimary';
   const position =
-    edge === 'top'
+    hasOpenSheet || isKeyboardVisible
       ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + BOTTOM_OFFSET * Math.max(1, fontScale) };
+      : { bottom: insets.bottom + bottomBarHeight + spacing.md };
   return (
-    <KeyboardStickyView
-      enabled={edge === 'bottom'}
-      offset={{ opened: insets.bottom }}
-      style={[styles.container, position]}
-    >
+    <View style={[styles.container, position]}>
       <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.toast, styles[tone]]}>
         {tone === 'danger' && <Icon icon={CircleAlert} color="danger" />}
         <AppText
@@ -54,19 +54,15 @@ export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null
           {message}
         </AppText>
         {action && (
-          <Pressable
-            role="button"
-            onPress={runToastAction}
-            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
-          >
+          <PressableOpacity onPress={runToastAction} style={styles.action}>
             <AppText variant="label" color={color} style={styles.actionLabel}>
               {action.label}
             </AppText>
-          </Pressable>
+          </PressableOpacity>
         )}
         <IconButton icon={X} label={commonText.dismiss} color={color} onPress={dismissToast} />
       </View>
-    </KeyboardStickyView>
+    </View>
   );
 }
 
@@ -90,5 +86,4 @@ const useStyles = createThemedStyles((colors) => ({
   message: { flex: 1, marginVertical: spacing.md, marginHorizontal: spacing.sm },
   action: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
-  pressed: { opacity: PRESSED_OPACITY },
 }));

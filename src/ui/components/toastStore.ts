@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { announceMessage } from './announcements';
 import type { Action } from './types';
 
 const SHORT_DURATION_MS = 4000;
@@ -22,7 +22,7 @@ export function showToast(toast: ToastContent): void {
   clearTimeout(dismissTimer);
   dismissTimer = setTimeout(dismissToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
   useToastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  announceMessage(toast.message);
 }
 
 export function dismissToast(): void {

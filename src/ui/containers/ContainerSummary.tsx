@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Container, RecordLocation } from '@/core/records';
-import { locationText, recordText } from '@/i18n/records';
-import { AppText, IconButton, ListRow, RowGroup } from '@/ui/components';
+import { locationText } from '@/i18n/records';
+import { AppText, IconButton, RowGroup } from '@/ui/components';
 import { QrCard } from '@/ui/labels/QrCard';
 import { routes } from '@/ui/navigation/routes';
-import { DirectionsText, LabelId, LocationLine } from '@/ui/records';
+import { DirectionsText, LabelId, LocationLine, NotesRow } from '@/ui/records';
 import { spacing } from '@/ui/theme';
 
 interface ContainerSummaryProps {
@@ -45,10 +45,7 @@ export function ContainerSummary({ container, location }: ContainerSummaryProps)
       <QrCard container={container} />
       {container.notes !== '' && (
         <RowGroup>
-          <ListRow
-            caption={recordText.notes}
-            title={<AppText selectable>{container.notes}</AppText>}
-          />
+          <NotesRow notes={container.notes} />
         </RowGroup>
       )}
     </>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/core/records';
 import { useInventory } from '@/hooks/useInventory';
@@ -10,7 +10,7 @@ import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { itemText } from '@/i18n/items';
 import { photoText } from '@/i18n/photos';
 import { getDisplayName } from '@/i18n/records';
-import { AppText, Button, Chip, ChipGroup, Screen } from '@/ui/components';
+import { AppText, Button, Chip, ChipGroup, PressableOpacity, Screen } from '@/ui/components';
 import { goBack } from '@/ui/navigation/goBack';
 import { routes } from '@/ui/navigation/routes';
 import { PhotoSection } from '@/ui/photos/PhotoSection';
@@ -20,7 +20,7 @@ import {
   RecordThumbnail,
   useDeleteRecords,
 } from '@/ui/records';
-import { PRESSED_OPACITY, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 
 import { ItemFieldsCard } from './ItemFieldsCard';
 import { ItemLocationCard } from './ItemLocationCard';
@@ -80,14 +80,12 @@ function ItemHeading({ item }: { item: Item }): ReactElement {
   return (
     <View style={styles.heading}>
       {photo ? (
-        <Pressable
-          role="button"
+        <PressableOpacity
           aria-label={photoText.photoOf(name)}
           onPress={() => router.navigate(routes.photo(photo.id))}
-          style={({ pressed }) => pressed && styles.pressed}
         >
           {thumbnail}
-        </Pressable>
+        </PressableOpacity>
       ) : (
         thumbnail
       )}
@@ -113,5 +111,4 @@ function ItemHeading({ item }: { item: Item }): ReactElement {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   headingText: { flex: 1, minHeight: THUMBNAIL_SIZE, justifyContent: 'center', gap: spacing.xs },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -8,10 +8,10 @@ import { useCurrency } from '@/hooks/useCurrency';
 import { useRepositories } from '@/hooks/useRepositories';
 import { formatNumber } from '@/i18n/counts';
 import { itemText } from '@/i18n/items';
-import { recordText } from '@/i18n/records';
 import { AppText, ListRow, RowGroup, Stepper } from '@/ui/components';
 import { showError } from '@/ui/feedback';
 import { routes } from '@/ui/navigation/routes';
+import { NotesRow } from '@/ui/records';
 import { spacing } from '@/ui/theme';
 
 interface ItemFieldsCardProps {
@@ -25,9 +25,7 @@ export function ItemFieldsCard({ item, canEdit }: ItemFieldsCardProps): ReactEle
   return (
     <RowGroup>
       <QuantityRow item={item} canEdit={canEdit} />
-      {notes !== '' && (
-        <ListRow caption={recordText.notes} title={<AppText selectable>{notes}</AppText>} />
-      )}
+      {notes !== '' && <NotesRow notes={notes} />}
       {valueCents !== null && <ValueRow valueCents={valueCents} quantity={quantity} />}
       {canEdit && !hasDetails && (
         <ListRow

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Container, Item, RecordLocation } from '@/core/records';
 import { useInventory } from '@/hooks/useInventory';
 import { locationText } from '@/i18n/records';
-import { AppText, Button, ButtonRow, Card, Icon } from '@/ui/components';
+import { AppText, Button, ButtonRow, Card, Icon, PressableOpacity } from '@/ui/components';
 import { MiniMap } from '@/ui/map/MiniMap';
 import { routes } from '@/ui/navigation/routes';
 import { DirectionsText, LabelId, LocationLine, MovePicker } from '@/ui/records';
-import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from '@/ui/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@/ui/theme';
 
 interface ItemLocationCardProps {
   item: Item;
@@ -62,11 +62,10 @@ export function ItemLocationCard({ item, location, canEdit }: ItemLocationCardPr
 
 function ContainerLink({ container }: { container: Container }): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <PressableOpacity
       aria-label={locationText.openContainer(container.labelId)}
       onPress={() => router.navigate(routes.container(container.id))}
-      style={({ pressed }) => [styles.containerLink, pressed && styles.pressed]}
+      style={styles.containerLink}
     >
       <LabelId text={container.labelId} size="medium" style={styles.labelId} />
       {container.name !== '' && (
@@ -75,7 +74,7 @@ function ContainerLink({ container }: { container: Container }): ReactElement {
         </AppText>
       )}
       <Icon icon={ChevronRight} size={18} color="textSecondary" />
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -91,5 +90,4 @@ const styles = StyleSheet.create({
   },
   labelId: { maxWidth: '75%', flexShrink: 0 },
   containerName: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

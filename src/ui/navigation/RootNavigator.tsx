@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -31,7 +31,6 @@ export function RootNavigator(): ReactElement {
 
 /** An iOS modal covers the root view and has its own safe area, so both are provided per screen. */
 function StackScreenLayout({ children }: PropsWithChildren): ReactElement {
-  const isFocused = useIsFocused();
-  const content = <OverlayProvider isFocused={isFocused}>{children}</OverlayProvider>;
+  const content = <OverlayProvider>{children}</OverlayProvider>;
   return Platform.OS === 'ios' ? <SafeAreaProvider>{content}</SafeAreaProvider> : content;
 }

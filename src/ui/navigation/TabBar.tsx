@@ -6,25 +6,28 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { navigationText } from '@/i18n/navigation';
-import { AppText, Icon, type IconComponent } from '@/ui/components';
 import {
-  centeredColumnStyle,
-  createThemedStyles,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from '@/ui/theme';
+  AppText,
+  Icon,
+  PressableOpacity,
+  useBottomBarRegistration,
+  type IconComponent,
+} from '@/ui/components';
+import { centeredColumnStyle, createThemedStyles, radii, spacing } from '@/ui/theme';
 
 import { routes } from './routes';
 
 /** Five labels share one row; iOS shows larger text in its large content viewer. */
 const MAX_LABEL_FONT_SCALE = 1.2;
+/** iOS has no trait for `tab` or `tablist`. VoiceOver announces the children of a `tabbar` as tabs. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const registerLayout = useBottomBarRegistration();
 
   function renderTab(routeName: string, label: string, icon: IconComponent): ReactElement {
     const route = state.routes.find(({ name }) => name === routeName);
@@ -40,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.slots}>
+      <View accessibilityRole={TAB_BAR_ROLE} onLayout={registerLayout} style={styles.slots}>
         {renderTab('index', navigationText.units, Warehouse)}
         {renderTab('search', navigationText.search, Search)}
         <TabBarSlot
@@ -74,14 +77,14 @@ function TabBarSlot({
   const styles = useStyles();
   const color = isSelected ? 'textPrimary' : 'textSecondary';
   return (
-    <Pressable
+    <PressableOpacity
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.slot, pressed && styles.pressed]}
+      style={styles.slot}
     >
       {isSelected && <View style={styles.indicator} />}
       <View style={[styles.iconFrame, isFilled && styles.filledIconFrame]}>
@@ -95,7 +98,7 @@ function TabBarSlot({
       >
         {label}
       </AppText>
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -103,7 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   slots: { ...centeredColumnStyle, flexDirection: 'row' },
   slot: { flex: 1, alignItems: 'center', paddingTop: 6, paddingBottom: spacing.xs },
-  pressed: { opacity: PRESSED_OPACITY },
   indicator: {
     position: 'absolute',
     top: 0,

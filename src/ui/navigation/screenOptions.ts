@@ -21,6 +21,8 @@ export const OPTIONS_BY_ROUTE_NAME: Record<string, NativeStackNavigationOptions>
   // The dismiss gesture of a modal would compete with dragging an area.
   'unit/[id]/layout': FULL_SCREEN,
 
+  // From iOS 26, a swipe anywhere on the screen goes back, which would compete with panning the map.
+  'unit/[id]/index': { fullScreenGestureEnabled: false },
   welcome: { animation: 'fade', gestureEnabled: false },
 };
 

@@ -3,16 +3,16 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useInventory } from '@/hooks/useInventory';
 import { useRepositories } from '@/hooks/useRepositories';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { photoText } from '@/i18n/photos';
-import { ActionSheet, Icon, SectionHeading, showToast } from '@/ui/components';
+import { ActionSheet, Icon, PressableOpacity, SectionHeading, showToast } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
-import { PhotoThumbnail } from '@/ui/records';
-import { createThemedStyles, PRESSED_OPACITY, radii, spacing, useTheme } from '@/ui/theme';
+import { PhotoFrame, PhotoThumbnail } from '@/ui/records';
+import { spacing } from '@/ui/theme';
 
 import { PhotoPickerNotice } from './PhotoPickerNotice';
 import { PhotoUploadNotice } from './PhotoUploadNotice';
@@ -28,7 +28,6 @@ interface PhotoSectionProps {
 }
 
 export function PhotoSection({ recordId, unitId }: PhotoSectionProps): ReactElement | null {
-  const styles = useStyles();
   const repositories = useRepositories();
   const { canEdit, isOwner } = useUnitAccess(recordId);
   const photos = useInventory().listChildren(recordId, 'photo');
@@ -47,15 +46,13 @@ export function PhotoSection({ recordId, unitId }: PhotoSectionProps): ReactElem
       <SectionHeading title={photoText.photos} />
       <View style={styles.tiles}>
         {photos.map(({ id }, index) => (
-          <Pressable
+          <PressableOpacity
             key={id}
-            role="button"
             aria-label={photoText.position(index, photos.length)}
             onPress={() => router.navigate(routes.photo(id))}
-            style={({ pressed }) => pressed && styles.pressed}
           >
             <PhotoThumbnail photoId={id} size={TILE_SIZE} />
-          </Pressable>
+          </PressableOpacity>
         ))}
         {canEdit && <AddPhotoTile picker={picker} />}
       </View>
@@ -70,24 +67,18 @@ function AddPhotoTile({
 }: {
   picker: PhotoPicker;
 }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Pressable
-        role="button"
+      <PressableOpacity
         aria-label={isPicking ? photoText.preparing : photoText.addPhoto}
         disabled={isPicking}
         onPress={() => setIsSheetOpen(true)}
-        style={({ pressed }) => [styles.addTile, pressed && styles.pressed]}
       >
-        {isPicking ? (
-          <ActivityIndicator aria-hidden color={colors.textSecondary} />
-        ) : (
+        <PhotoFrame isLoading={isPicking} style={styles.addTile}>
           <Icon icon={Plus} size={32} color="textSecondary" />
-        )}
-      </Pressable>
+        </PhotoFrame>
+      </PressableOpacity>
       <ActionSheet
         isVisible={isSheetOpen}
         title={photoText.addPhoto}
@@ -105,18 +96,8 @@ function AddPhotoTile({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  addTile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceMuted,
-  },
-  pressed: { opacity: PRESSED_OPACITY },
-}));
+  addTile: { width: TILE_SIZE, height: TILE_SIZE },
+});

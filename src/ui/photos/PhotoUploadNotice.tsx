@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Photo } from '@/core/records';
@@ -11,15 +10,13 @@ import { photoText } from '@/i18n/photos';
 import type { PhotoUploadState } from '@/services/sync';
 import { isUploaded } from '@/services/sync/photos/photoSelection';
 import { AppText, Banner } from '@/ui/components';
-import { routes } from '@/ui/navigation/routes';
+import { SEE_PLANS_ACTION } from '@/ui/plans/seePlansAction';
 
 interface PhotoUploadNoticeProps {
   photos: readonly Photo[];
   /** Only the owner's plan affects the unit's quota. */
   isOwner: boolean;
 }
-
-const PLANS_ACTION = { label: commonText.seePlans, onPress: () => router.navigate(routes.plans()) };
 
 /** Says which of `photos` the server does not have. Renders nothing once it has them all. */
 export function PhotoUploadNotice({
@@ -62,7 +59,7 @@ export function PhotoUploadNotice({
         <Banner
           tone="warning"
           message={photoText.overQuota(overQuotaCount)}
-          actions={isOwner ? [PLANS_ACTION, retryAction] : [retryAction]}
+          actions={isOwner ? [SEE_PLANS_ACTION, retryAction] : [retryAction]}
         />
       )}
     </>

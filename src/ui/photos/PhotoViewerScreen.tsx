@@ -11,13 +11,14 @@ import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { photoText } from '@/i18n/photos';
 import { getDisplayName } from '@/i18n/records';
-import { AppText, IconButton, Screen } from '@/ui/components';
+import { IconButton, LiveText, Screen } from '@/ui/components';
 import { goBack } from '@/ui/navigation/goBack';
 import { MissingRecordScreen, useDeleteRecords } from '@/ui/records';
 import { centeredColumnStyle, ColorSchemeOverride, spacing } from '@/ui/theme';
 
 import { FullPhoto } from './FullPhoto';
 import { PhotoDownloadNotice } from './PhotoDownloadNotice';
+import { usePullToClose } from './usePullToClose';
 
 export function PhotoViewerScreen({ photoId }: { photoId: string }): ReactElement {
   const inventory = useInventory();
@@ -49,6 +50,7 @@ interface PhotoViewerProps {
 function PhotoViewer({ owner, photos, initialIndex }: PhotoViewerProps): ReactElement {
   const { canEdit } = useUnitAccess(owner.id);
   const deletion = useDeleteRecords({ onConfirmed: goBack });
+  const handleVerticalPull = usePullToClose();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
@@ -88,6 +90,7 @@ function PhotoViewer({ owner, photos, initialIndex }: PhotoViewerProps): ReactEl
             />
           )}
           onIndexChange={setIndex}
+          onVerticalPull={handleVerticalPull}
         />
         <View style={styles.notice}>
           {currentPhoto && <PhotoDownloadNotice photoId={currentPhoto.id} />}
@@ -101,9 +104,7 @@ function PhotoViewer({ owner, photos, initialIndex }: PhotoViewerProps): ReactEl
             isDisabled={index === 0}
             onPress={() => galleryRef.current?.setIndex(index - 1)}
           />
-          <AppText variant="secondary" aria-live="polite">
-            {photoText.position(index, photos.length)}
-          </AppText>
+          <LiveText variant="secondary">{photoText.position(index, photos.length)}</LiveText>
           <IconButton
             icon={ChevronRight}
             label={photoText.next}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getLocationName, LOCATION_SEPARATOR, type LocationNames } from '@/i18n/records';
 import { AppText, HighlightedText, type TextRange } from '@/ui/components';
-import { createThemedStyles, radii, spacing, typography } from '@/ui/theme';
+import { createThemedStyles, radii, spacing, typography, useFontScale } from '@/ui/theme';
 
 import { LabelId } from './LabelId';
 
@@ -26,7 +26,7 @@ export function LocationLine({
   findMatches,
 }: LocationLineProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isLarge = size === 'large';
   const variant = isLarge ? 'location' : 'bodyMedium';
   const name = getLocationName(location);

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { Icon, type IconComponent } from '@/ui/components';
-import { createThemedStyles, radii } from '@/ui/theme';
+
+import { PhotoFrame } from './PhotoFrame';
 
 const ICON_SIZE_RATIO = 0.44;
 
@@ -21,10 +22,9 @@ export function PhotoThumbnail({
   size = 56,
   placeholderIcon = ImageIcon,
 }: PhotoThumbnailProps): ReactElement {
-  const styles = useStyles();
   const uri = usePhotoUri(photoId, 'thumbnail');
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+    <PhotoFrame style={{ width: size, height: size }}>
       {uri === undefined ? (
         <Icon
           icon={placeholderIcon}
@@ -34,18 +34,6 @@ export function PhotoThumbnail({
       ) : (
         <Image source={{ uri }} recyclingKey={photoId} style={StyleSheet.absoluteFill} />
       )}
-    </View>
+    </PhotoFrame>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));

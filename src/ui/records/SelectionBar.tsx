@@ -10,7 +10,15 @@ import { useInventory } from '@/hooks/useInventory';
 import { useRepositories } from '@/hooks/useRepositories';
 import { commonText } from '@/i18n/common';
 import { selectionText } from '@/i18n/records';
-import { AppText, BottomBar, Button, Icon, type Action, type IconComponent } from '@/ui/components';
+import {
+  AppText,
+  BottomBar,
+  Button,
+  Icon,
+  LiveText,
+  type Action,
+  type IconComponent,
+} from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 import { createThemedStyles, DISABLED_OPACITY, radii, spacing, type ColorName } from '@/ui/theme';
 
@@ -46,9 +54,9 @@ export function SelectionBar({ selection, listSelectableIds }: SelectionBarProps
     <BottomBar>
       <View>
         <View style={styles.summary}>
-          <AppText variant="label" aria-live="polite" style={styles.count}>
+          <LiveText variant="label" style={styles.count}>
             {selectionText.selectedCount(records.length)}
-          </AppText>
+          </LiveText>
           <Button
             variant="text"
             label={selectionText.selectAll}

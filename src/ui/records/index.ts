@@ -6,6 +6,8 @@ export * from './LocationLine';
 export * from './LocationPicker';
 export * from './MovePicker';
 export * from './NotesField';
+export * from './NotesRow';
+export * from './PhotoFrame';
 export * from './PhotoThumbnail';
 export * from './RecordEditorGuard';
 export * from './RecordHeaderActions';

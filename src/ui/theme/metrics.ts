@@ -7,6 +7,8 @@ export const MIN_TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const DISABLED_OPACITY = 0.4;
 export const PRESSED_OPACITY = 0.6;
+/** Android's largest text size. iOS goes up to 3.57, at which one word of a title fills a line. */
+export const MAX_FONT_SCALE = 2;
 
 const WIDE_LAYOUT_MIN_WIDTH = 768;
 
@@ -15,6 +17,11 @@ export const centeredColumnStyle = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/** Returns the factor by which the system setting scales `AppText`. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;

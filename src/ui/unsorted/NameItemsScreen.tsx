@@ -16,7 +16,7 @@ import { photoText } from '@/i18n/photos';
 import { getDisplayName } from '@/i18n/records';
 import { unsortedText } from '@/i18n/unsorted';
 import { describeFieldProblem } from '@/i18n/validation';
-import { AppText, BottomBar, Button, EmptyState, Screen, TextField } from '@/ui/components';
+import { BottomBar, Button, EmptyState, LiveText, Screen, TextField } from '@/ui/components';
 import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/ui/hooks/useDiscardGuard';
 import { goBack } from '@/ui/navigation/goBack';
@@ -88,9 +88,9 @@ function NameItemForm({ item, progress, onSkip }: NameItemFormProps): ReactEleme
       header="close"
       title={unsortedText.toName}
       actions={
-        <AppText variant="secondary" aria-live="polite" style={styles.progress}>
+        <LiveText variant="secondary" style={styles.progress}>
           {progress}
-        </AppText>
+        </LiveText>
       }
       footer={
         <BottomBar>
