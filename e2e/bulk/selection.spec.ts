@@ -37,6 +37,17 @@ test('deletes the selection with one Undo', async ({ page }) => {
   await expect(page.getByTestId('record-row')).toHaveCount(4);
 });
 
+test('keeps the selection bar usable while Undo is offered', async ({ page }) => {
+  await selectTwoItems(page);
+  await getButton(page, 'Delete').click();
+
+  await getButton(page, 'Select').click();
+  await getButton(page, 'Select all').click();
+
+  await expect(page.getByText('2 selected')).toBeVisible();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+});
+
 test('tags the selection, filters by the tag and lifts the filter on Undo', async ({ page }) => {
   await selectTwoItems(page);
 

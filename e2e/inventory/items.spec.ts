@@ -25,6 +25,15 @@ async function readImageBytes(image: Locator) {
   return Buffer.from(bytes);
 }
 
+async function dragDown(element: Locator) {
+  const { mouse } = element.page();
+  await element.hover();
+  const { x, y, width, height } = await element.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width / 2, y + height / 2 + 200, { steps: 10 });
+  await mouse.up();
+}
+
 test('blocks quick add of a 51st photo on Free and leads to Plans', async ({ page }) => {
   const photos = Array.from({ length: 50 }, () => buildPhoto(lantern.id));
   await openApp(page, { records: [...records, ...photos] });
@@ -77,6 +86,27 @@ test('pages through several photos and zooms on a double tap', async ({ page }) 
 
   const image = page.getByRole('img', { name: 'Photo of Camping lantern' });
   await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(2 * 390);
+});
+
+test('closes the photo viewer on a downward drag', async ({ page }) => {
+  await openApp(page, {
+    route: `/item/${lantern.id}`,
+    records: [...records, buildPhoto(lantern.id)],
+  });
+  await getButton(page, 'Photo 1 of 1').click();
+
+  await dragDown(page.getByTestId('photo-viewport'));
+
+  await expect(page).toHaveURL(`/item/${lantern.id}`);
+});
+
+test('closes a sheet on a downward drag', async ({ page }) => {
+  await openApp(page, { route: `/item/${lantern.id}`, records });
+  await getButton(page, 'Move…').click();
+
+  await dragDown(page.getByRole('heading', { name: 'Move Camping lantern' }));
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('makes one item for a double tap on Save', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from './counts';
+import { formatNumber } from './counts';
 
 export const itemText = {
   addItem: 'Add item',
@@ -22,7 +22,7 @@ export const itemText = {
   listEntry: 'Type a list',
   listEntryDescription: 'Type, paste or dictate one item a line',
   moveSome: 'Move some…',
-  moveSomeDescription: (quantity: number) => `Split the ${formatCount(quantity, 'piece')}`,
+  moveSomeDescription: 'Put part of the quantity somewhere else',
   moveSomeTitle: 'Move some',
   quantityToMove: 'How many?',
   outOf: (quantity: number) => `of ${formatNumber(quantity)}`,

@@ -6,7 +6,7 @@ export const unsortedText = {
     'Items and containers that are not in an area yet wait here, along with photos that need a name.',
   toName: 'To name',
   unnamedCount: (count: number) => `${formatCount(count, 'item')} to name`,
-  toNameDescription: 'Name them one by one',
+  toNameDescription: 'One after another',
   progress: (position: number, count: number) =>
     `${formatNumber(position)} of ${formatNumber(count)}`,
   skip: 'Skip',

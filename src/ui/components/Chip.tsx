@@ -35,7 +35,7 @@ export function Chip({
   const badge = (
     <View style={[styles.badge, onPress && styles.pressableBadge, styles[displayedTone]]}>
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <AppText variant="caption" color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant="caption" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
   },
   pressableBadge: { paddingVertical: spacing.sm },
   neutral: { backgroundColor: colors.surface, borderColor: colors.border },

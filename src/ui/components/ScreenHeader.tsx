@@ -43,7 +43,7 @@ export function ScreenHeader({
           <AppText
             role="heading"
             variant={variant === 'tab' ? 'title' : 'heading'}
-            numberOfLines={variant === 'tab' ? 1 : 2}
+            numberOfLines={variant === 'tab' || actions ? 1 : 2}
           >
             {title}
           </AppText>

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/ui/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing, useFontScale } from '@/ui/theme';
 
 import { AppText } from './AppText';
+
+/** With large text, segments wrap onto further lines rather than break their labels. */
+const MIN_SEGMENT_WIDTH = 64;
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -20,9 +23,10 @@ export function SegmentedControl<Value extends string | number | null>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_SEGMENT_WIDTH * useFontScale();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option, index) => {
+      {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Pressable
@@ -32,7 +36,7 @@ export function SegmentedControl<Value extends string | number | null>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
-              index > 0 && styles.separator,
+              { flexBasis },
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}
@@ -55,14 +59,21 @@ export function SegmentedControl<Value extends string | number | null>({
 const useStyles = createThemedStyles((colors) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.controlBorder,
     borderRadius: radii.control,
+    backgroundColor: colors.border,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    padding: spacing.xs,
     backgroundColor: colors.surface,
   },
-  segment: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', padding: spacing.xs },
-  separator: { borderLeftWidth: 1, borderColor: colors.border },
   pressed: { backgroundColor: colors.surfaceSelected },
   selected: { backgroundColor: colors.primary },
   label: { textAlign: 'center' },

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   neutral: { backgroundColor: colors.primary, borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
-  message: { flex: 1, marginVertical: spacing.md, marginHorizontal: spacing.sm },
+  message: { flex: 1, minWidth: 0, marginVertical: spacing.md, marginHorizontal: spacing.sm },
   action: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 }));

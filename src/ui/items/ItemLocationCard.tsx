@@ -67,12 +67,14 @@ function ContainerLink({ container }: { container: Container }): ReactElement {
       onPress={() => router.navigate(routes.container(container.id))}
       style={styles.containerLink}
     >
-      <LabelId text={container.labelId} size="medium" style={styles.labelId} />
-      {container.name !== '' && (
-        <AppText variant="secondary" numberOfLines={1} style={styles.containerName}>
-          {container.name}
-        </AppText>
-      )}
+      <View style={styles.containerNames}>
+        <LabelId text={container.labelId} size="medium" />
+        {container.name !== '' && (
+          <AppText variant="secondary" numberOfLines={1}>
+            {container.name}
+          </AppText>
+        )}
+      </View>
       <Icon icon={ChevronRight} size={18} color="textSecondary" />
     </PressableOpacity>
   );
@@ -87,7 +89,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     marginVertical: -spacing.xs,
+    paddingVertical: spacing.sm,
   },
-  labelId: { maxWidth: '75%', flexShrink: 0 },
-  containerName: { flexShrink: 1 },
+  containerNames: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
 });

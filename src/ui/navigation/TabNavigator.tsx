@@ -1,9 +1,10 @@
 import { Redirect } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePreferences } from '@/hooks/usePreferences';
+import { ColorSchemeOverride } from '@/ui/theme';
 
 import { routes } from './routes';
 import { TabBar } from './TabBar';
@@ -16,8 +17,17 @@ export function TabNavigator(): ReactElement {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={renderTabBar}
     />
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  const isUnderCamera = props.state.routes[props.state.index]?.name === 'scan';
+  return (
+    <ColorSchemeOverride value={isUnderCamera ? 'dark' : undefined}>
+      <TabBar {...props} />
+    </ColorSchemeOverride>
   );
 }
 

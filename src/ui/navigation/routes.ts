@@ -10,9 +10,7 @@ function buildHref(pathname: string, params: Record<string, string | undefined> 
 /** One builder per route: `router.navigate(routes.item(item.id))`. */
 export const routes = {
   units: () => buildHref('/'),
-  search: () => buildHref('/search'),
   scan: () => buildHref('/scan'),
-  unsorted: () => buildHref('/unsorted'),
 
   newUnit: () => buildHref('/unit/new'),
   /** `highlightId` is the id of any record in the unit. */
@@ -37,7 +35,6 @@ export const routes = {
   container: (id: string) => buildHref('/container/[id]', { id }),
   editContainer: (id: string) => buildHref('/container/[id]/edit', { id }),
   bulkContainers: (parentId?: string) => buildHref('/container/bulk', { parentId }),
-  label: (token: string) => buildHref('/label/[token]', { token }),
   /** `recordIds` are ids of units, areas or containers. */
   labels: (recordIds: readonly string[]) =>
     buildHref('/labels', { recordIds: recordIds.join(',') }),

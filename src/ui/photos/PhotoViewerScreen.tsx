@@ -73,7 +73,11 @@ function PhotoViewer({ owner, photos, initialIndex }: PhotoViewerProps): ReactEl
         )
       }
     >
-      <View style={styles.viewport} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
+      <View
+        testID="photo-viewport"
+        style={styles.viewport}
+        onLayout={(event) => setViewport(event.nativeEvent.layout)}
+      >
         <Gallery
           ref={galleryRef}
           data={[...photos]}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Destination } from '@/core/destinations';
 import { AppText, RadioRow } from '@/ui/components';
+import { spacing } from '@/ui/theme';
 
 import { LocationLine } from './LocationLine';
 
@@ -9,6 +11,8 @@ interface DestinationRowProps {
   destination: Destination;
   /** `name` shows the unit alone, for records whose parent is always a unit. */
   unitDisplay: 'none' | 'subtitle' | 'name';
+  /** Shows a container as a child of the area listed above it. */
+  isIndented?: boolean;
   isSelected: boolean;
   onSelect: (id: string) => void;
 }
@@ -16,6 +20,7 @@ interface DestinationRowProps {
 export function DestinationRow({
   destination: { id, location },
   unitDisplay,
+  isIndented = false,
   isSelected,
   onSelect,
 }: DestinationRowProps): ReactElement {
@@ -34,6 +39,9 @@ export function DestinationRow({
       }
       isSelected={isSelected}
       onPress={() => onSelect(id)}
+      style={isIndented && styles.indented}
     />
   );
 }
+
+const styles = StyleSheet.create({ indented: { paddingLeft: spacing.lg + spacing.xxl } });

@@ -5,6 +5,8 @@ import { AppText } from '@/ui/components';
 import { createThemedStyles, fontFamilies, radii, spacing } from '@/ui/theme';
 
 const TEXT_VARIANTS = { small: 'caption', medium: 'bodyStrong', large: 'location' } as const;
+/** A `large` label with longer text uses the `medium` font size. */
+const MAX_LARGE_TEXT_LENGTH = 16;
 
 interface LabelIdProps {
   text: string;
@@ -15,10 +17,11 @@ interface LabelIdProps {
 
 export function LabelId({ text, size = 'small', style }: LabelIdProps): ReactElement {
   const styles = useStyles();
+  const textSize = size === 'large' && text.length > MAX_LARGE_TEXT_LENGTH ? 'medium' : size;
   return (
     <View style={[styles.label, styles[size], style]}>
       <AppText
-        variant={TEXT_VARIANTS[size]}
+        variant={TEXT_VARIANTS[textSize]}
         color="labelText"
         ellipsizeMode="middle"
         numberOfLines={size === 'large' ? undefined : 1}

@@ -44,8 +44,9 @@ export function useLocationChoice(recordType: PlaceableType, requestedId?: strin
 
   function selectDestination(id: string): void {
     setSelectedId(id);
-    if (!suggestions.some((suggestion) => suggestion.id === id))
+    if (!suggestions.some((suggestion) => suggestion.id === id)) {
       setSuggestedIds([id, ...suggestedIds]);
+    }
   }
 
   const destination = suggestions.find(({ id }) => id === selectedId) ?? suggestions[0];

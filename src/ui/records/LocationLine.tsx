@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { getLocationName, LOCATION_SEPARATOR, type LocationNames } from '@/i18n/records';
 import { AppText, HighlightedText, type TextRange } from '@/ui/components';
-import { createThemedStyles, radii, spacing, typography, useFontScale } from '@/ui/theme';
+import { createThemedStyles, radii, spacing } from '@/ui/theme';
 
 import { LabelId } from './LabelId';
 
@@ -26,14 +26,13 @@ export function LocationLine({
   findMatches,
 }: LocationLineProps): ReactElement {
   const styles = useStyles();
-  const fontScale = useFontScale();
   const isLarge = size === 'large';
   const variant = isLarge ? 'location' : 'bodyMedium';
   const name = getLocationName(location);
   return (
     <View style={styles.line}>
       <View style={[styles.area, showsUnit && styles.wrapping]}>
-        <View style={[styles.dotFrame, { height: typography[variant].lineHeight * fontScale }]}>
+        <View style={styles.dotFrame}>
           <AreaDot color={location.area?.color} />
         </View>
         {showsUnit && (
@@ -73,10 +72,10 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  area: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-start' },
+  area: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline' },
   wrapping: { flexWrap: 'wrap' },
   unitName: { maxWidth: 160 },
   areaName: { flexShrink: 1 },
-  dotFrame: { justifyContent: 'center', marginRight: spacing.sm },
+  dotFrame: { marginRight: spacing.sm },
   dot: { width: 12, height: 12, borderRadius: radii.label, backgroundColor: colors.controlBorder },
 }));

@@ -125,10 +125,12 @@ function DestinationList({
       );
     }
     const unitDisplay = row.isUnderUnit || listedUnits.length === 1 ? 'none' : 'subtitle';
+    const showsHierarchy = row.isUnderUnit && deferredQuery === '';
     return (
       <DestinationRow
         destination={row.destination}
         unitDisplay={recordType === 'area' ? 'name' : unitDisplay}
+        isIndented={showsHierarchy && row.destination.location.container !== undefined}
         isSelected={row.destination.id === selectedId}
         onSelect={onSelect}
       />

@@ -43,8 +43,9 @@ export function MovePicker({
             parentId,
           );
     const destination = inventory.getLocation(parentId);
-    if (destination)
+    if (destination) {
       showUndoToast(locationText.moved(subject, getDestinationName(destination)), undo);
+    }
     onMoved?.();
   });
 
@@ -84,7 +85,8 @@ function listDestinationUnits(
   const sourceUnits = [
     ...new Set(records.flatMap(({ id }) => inventory.getLocation(id)?.unit ?? [])),
   ];
-  if (sourceUnits.every(({ id }) => access.getUnitAccess(id) === 'owner'))
+  if (sourceUnits.every(({ id }) => access.getUnitAccess(id) === 'owner')) {
     return access.listOwnedUnits();
+  }
   return sourceUnits.length === 1 ? sourceUnits : [];
 }

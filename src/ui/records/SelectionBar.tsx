@@ -3,6 +3,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Printer from 'lucide-react-native/icons/printer';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -15,6 +16,7 @@ import {
   BottomBar,
   Button,
   Icon,
+  IconButton,
   LiveText,
   type Action,
   type IconComponent,
@@ -54,6 +56,7 @@ export function SelectionBar({ selection, listSelectableIds }: SelectionBarProps
     <BottomBar>
       <View>
         <View style={styles.summary}>
+          <IconButton icon={X} label={commonText.done} onPress={endSelection} />
           <LiveText variant="label" style={styles.count}>
             {selectionText.selectedCount(records.length)}
           </LiveText>
@@ -62,7 +65,6 @@ export function SelectionBar({ selection, listSelectableIds }: SelectionBarProps
             label={selectionText.selectAll}
             onPress={() => selectIds(listSelectableIds().filter((id) => access.canEdit(id)))}
           />
-          <Button variant="text" label={commonText.done} onPress={endSelection} />
         </View>
         <View style={styles.actions}>
           <SelectionAction
@@ -142,14 +144,14 @@ function SelectionAction({
 const useStyles = createThemedStyles((colors) => ({
   summary: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xl,
     marginTop: -spacing.sm,
+    marginLeft: -spacing.md,
   },
-  count: { flexGrow: 1 },
+  count: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: {
+    minWidth: '22%',
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,

@@ -7,7 +7,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { checkTags } from '@/core/fieldRules';
 import { resolveTags, suggestTags, type TagInput } from '@/core/tagInput';
@@ -49,7 +49,7 @@ export function TagField<Values extends FieldValues>({
   const addTypedTags = (): void => onChange({ tags: resolveTags(value), text: '' });
 
   return (
-    <View style={{ gap: spacing.xs }}>
+    <View style={styles.field}>
       <AppText variant="label">{tagText.tags}</AppText>
       <ChipGroup>
         {tags.map((tag) => (
@@ -94,3 +94,5 @@ export function TagField<Values extends FieldValues>({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: spacing.xs } });

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
@@ -14,8 +15,12 @@ const darkTheme: Theme = { colors: darkColors, isDark: true };
 /** Overrides the system color scheme for a subtree, such as the controls over a camera preview. */
 export const ColorSchemeOverride = createContext<'light' | 'dark' | undefined>(undefined);
 
+/** Every text and row reads the scheme, so they share one subscription to `Appearance`. */
+const useSystemColorScheme = create(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => useSystemColorScheme.setState(colorScheme));
+
 export function useTheme(): Theme {
-  const systemColorScheme = useColorScheme();
+  const systemColorScheme = useSystemColorScheme();
   const colorScheme = useContext(ColorSchemeOverride) ?? systemColorScheme;
   return colorScheme === 'dark' ? darkTheme : lightTheme;
 }

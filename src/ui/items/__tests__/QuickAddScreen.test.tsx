@@ -108,6 +108,16 @@ test('asks before Cancel discards the input', async () => {
   await waitFor(() => expect(screen).toHavePathname('/'));
 });
 
+test('asks before the dismiss gesture discards the input', async () => {
+  const app = await openQuickAdd();
+  await enterText('Name', 'Camp stove');
+
+  const nativeScreen = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
+  fireEvent(nativeScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+
+  expect(await app.findDialog()).toMatchObject({ title: 'Discard your changes?' });
+});
+
 test('blocks the 51st photo on Free with a link to Plans', async () => {
   const photos = Array.from({ length: 50 }, () => buildPhoto(sample.lantern.id));
   const app = await openQuickAdd({ records: [...sample.records, ...photos] });

@@ -70,6 +70,20 @@ describe('item detail', () => {
     await waitFor(() => expect(getLantern(app)).toMatchObject(lantern));
   });
 
+  test('links to Plans when Undo would exceed the photo limit', async () => {
+    const photos = Array.from({ length: 50 }, () => buildPhoto(sample.tent.id));
+    await renderApp({
+      route: detailRoute,
+      records: [...records, ...photos, buildPhoto(lantern.id)],
+    });
+    await pressButton('Delete item');
+
+    await pressButton('Undo');
+    await pressButton('See plans');
+
+    expect(screen).toHavePathnameWithParams('/plans?limit=photoCount');
+  });
+
   test('limits a gallery selection to the photos that the plan has room for', async () => {
     const photos = Array.from({ length: 48 }, () => buildPhoto(sample.tent.id));
     const app = await renderApp({ route: detailRoute, records: [...records, ...photos] });

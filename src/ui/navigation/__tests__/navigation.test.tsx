@@ -53,26 +53,47 @@ test('replaces a screen that throws, and renders it again on Retry', async () =>
   expect(await screen.findByText('Stored in Unit 214')).toBeOnTheScreen();
 });
 
-test('closes a sheet, then ends the selection, on the hardware Back button', async () => {
-  const listeners = new Set<() => unknown>();
-  const addListener = jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_, listener) => {
+describe('hardware Back button', () => {
+  const listeners = new Set();
+  let addListener;
+
+  beforeEach(async () => {
+    addListener = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     });
-  const pressBack = () => act(() => void [...listeners].reverse().some((listener) => listener()));
-  await renderApp({ route: '/unsorted', records });
-  await pressButton('Select');
-  await pressButton('Select all');
-  await pressButton('Move');
-  await screen.findByLabelText('Search locations');
+    await renderApp({ route: '/unsorted', records });
+    await pressButton('Select');
+    await pressButton('Select all');
+  });
+  afterEach(() => addListener.mockRestore());
 
-  pressBack();
-  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  /** Like React Native, calls the newest listener first until one handles the press. */
+  function pressBack() {
+    act(() => void [...listeners].reverse().some((listener) => listener()));
+  }
 
-  pressBack();
-  expect(screen.queryByText('2 selected')).toBeNull();
-  expect(screen).toHavePathname('/unsorted');
-  addListener.mockRestore();
+  test('closes a sheet and keeps the selection', async () => {
+    await pressButton('Move');
+    await screen.findByLabelText('Search locations');
+
+    pressBack();
+
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('ends the selection and stays on the screen', () => {
+    pressBack();
+
+    expect(screen.queryByText('2 selected')).toBeNull();
+    expect(screen).toHavePathname('/unsorted');
+  });
+
+  test('ignores the selection of another tab', async () => {
+    await pressControl('tab', 'Search');
+
+    pressBack();
+
+    expect(screen).toHavePathname('/');
+  });
 });

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { ApiError } from '@/services/api/apiError';
+import { buildGrant } from '@/testing/createTestRepositories';
 import { createTestServices } from '@/testing/createTestServices';
 import { createOfflineApi } from '@/testing/offlineApi';
 import { buildItem, buildPhoto, buildUnit } from '@/testing/recordBuilders';
@@ -30,6 +31,18 @@ describe('photo viewer', () => {
 
     await pressButton('Undo');
     expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  test('shows a viewer no delete button', async () => {
+    await renderApp({
+      route: `/photo/${photo.id}`,
+      records,
+      photoFiles,
+      grants: [buildGrant(unit.id)],
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Lantern' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
   });
 
   test('retries a failed download and keeps the file', async () => {

@@ -24,6 +24,15 @@ test('names the next step when nothing is unsorted', async () => {
   expect(screen).toHavePathname('/item/new');
 });
 
+test('lists Box 2 before Box 10', async () => {
+  const boxes = ['Box 10', 'Box 2'].map((labelId) => buildContainer(unit.id, { labelId }));
+  await renderApp({ route: '/unsorted', records: [unit, ...boxes] });
+
+  const labels = await screen.findAllByText(/^Box/);
+
+  expect(labels.map((label) => label.props.children)).toEqual(['Box 2', 'Box 10']);
+});
+
 describe('multi-select', () => {
   async function selectAll(options = {}) {
     const app = await renderApp({ route: '/unsorted', records, ...options });
