@@ -73,11 +73,7 @@ function PhotoViewer({ owner, photos, initialIndex }: PhotoViewerProps): ReactEl
         )
       }
     >
-      <View
-        testID="photo-viewport"
-        style={styles.viewport}
-        onLayout={(event) => setViewport(event.nativeEvent.layout)}
-      >
+      <View style={styles.viewport} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
         <Gallery
           ref={galleryRef}
           data={[...photos]}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   useController,
   type Control,
@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { checkTags } from '@/core/fieldRules';
 import { resolveTags, suggestTags, type TagInput } from '@/core/tagInput';
 import { listTags } from '@/core/tags';
-import { useInventory } from '@/hooks/useInventory';
+import { useRecordStore } from '@/hooks/useRecordStore';
 import { tagText } from '@/i18n/records';
 import { describeFieldProblem } from '@/i18n/validation';
 import { AppText, Chip, ChipGroup, IconButton, Input } from '@/ui/components';
@@ -32,8 +32,9 @@ export function TagField<Values extends FieldValues>({
   name,
   isRequired = false,
 }: TagFieldProps<Values>): ReactElement {
-  const inventory = useInventory();
-  const knownTags = useMemo(() => listTags(inventory.listRecords('item')), [inventory]);
+  const store = useRecordStore();
+  // Read once, because it scans every item.
+  const [knownTags] = useState(() => listTags(store.getInventory().listRecords('item')));
 
   function validateTags(input: TagInput): string | undefined {
     const resolvedTags = resolveTags(input);

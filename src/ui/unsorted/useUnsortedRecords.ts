@@ -1,10 +1,9 @@
-import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { Inventory } from '@/core/inventory';
 import { compareKeys } from '@/core/naturalOrder';
 import type { Container, Item, Unit } from '@/core/records';
-import { useInventory } from '@/hooks/useInventory';
+import { useInventoryWhileFocused } from '@/hooks/useInventoryWhileFocused';
 import { useEditableUnits } from '@/ui/records';
 
 /** Returns the items of `units` that have no name, in the order in which they were captured. */
@@ -27,11 +26,8 @@ interface UnsortedRecords {
 
 /** Finding unnamed items reads every record, so it runs only while the screen is focused. */
 export function useUnsortedRecords(): UnsortedRecords {
-  const latestInventory = useInventory();
+  const inventory = useInventoryWhileFocused();
   const editableUnits = useEditableUnits();
-  const isFocused = useIsFocused();
-  const [inventory, setInventory] = useState(latestInventory);
-  if (isFocused && inventory !== latestInventory) setInventory(latestInventory);
 
   return useMemo(() => {
     const units = inventory.listUnits();
