@@ -16,6 +16,18 @@ interface Parent {
   group: CopyGroup;
 }
 
+/**
+ * Returns a test for whether a record can be the parent of one of `records`. It keeps the items
+ * without photos, which are nearly all records of a large copy, out of the lookup tables.
+ */
+export function createParentPredicate(
+  records: readonly InventoryRecord[],
+): (record: InventoryRecord) => boolean {
+  const photos = records.filter((record) => record.type === 'photo');
+  const photoParentIds = new Set(photos.map(({ parentId }) => parentId));
+  return ({ id, type }) => type !== 'item' || photoParentIds.has(id);
+}
+
 /** Throws if a record's parent is neither earlier in `records` nor visible in `inventory`. */
 export function groupCopiesByUnit(
   inventory: Inventory,
@@ -23,6 +35,7 @@ export function groupCopiesByUnit(
 ): CopyGroup[] {
   const groups = new Map<string, CopyGroup>();
   const parents = new Map<string, Parent>();
+  const canBeParent = createParentPredicate(records);
 
   function addGroup(unit: Unit, isNewUnit: boolean): CopyGroup {
     const group = { unit, unitId: unit.id, isNewUnit, totals: createEmptyTotals(), areas: [] };
@@ -47,7 +60,7 @@ export function groupCopiesByUnit(
     assertValidParent(record, parent.record);
     addRecordToTotals(parent.group.totals, record);
     if (record.type === 'area') parent.group.areas.push(record);
-    parents.set(record.id, { record, group: parent.group });
+    if (canBeParent(record)) parents.set(record.id, { record, group: parent.group });
   }
   return Array.from(groups.values());
 }

@@ -5,7 +5,7 @@ import type { InventoryRecord } from '@/core/records';
 import { forEachInChunks } from '@/core/scheduling';
 
 import type { AccessRepository } from './accessRepository';
-import { groupCopiesByUnit } from './copyGroups';
+import { createParentPredicate, groupCopiesByUnit } from './copyGroups';
 import type { RecordGenerators } from './recordFactory';
 import type { RunWrite } from './recordWriter';
 import { assertValidLayout } from './validation';
@@ -33,15 +33,17 @@ export class CopyRepository {
   async prepareCopy(sourceRecords: readonly InventoryRecord[]): Promise<PreparedCopy> {
     const copy: PreparedCopy = { records: [], photoCopies: [] };
     const copyIds = new Map<string, string>();
+    const canBeParent = createParentPredicate(sourceRecords);
     await forEachInChunks(sourceRecords, (source) => {
       const record = pickRecordFields(source);
       record.id = this.generators.createId();
       record.deleted = false;
       if (record.type !== 'unit') record.parentId = copyIds.get(record.parentId) ?? record.parentId;
       if (record.type === 'container') record.qrToken = this.generators.createQrToken();
-      if (record.type === 'photo')
+      if (record.type === 'photo') {
         copy.photoCopies.push({ sourceId: source.id, copyId: record.id });
-      copyIds.set(source.id, record.id);
+      }
+      if (canBeParent(source)) copyIds.set(source.id, record.id);
       copy.records.push(record);
     });
     return copy;

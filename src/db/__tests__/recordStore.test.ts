@@ -18,6 +18,16 @@ test('a reopened store holds the committed records and documents', async () => {
   expect(store.getDocument(planDocument)).toBe('plus');
 });
 
+test('counts a queued create as unsynced, and lists it as modified only once deleted', async () => {
+  const item = buildItem(unit.id);
+  const { store, repositories } = await createTestRepositories({ records: [unit, item] });
+
+  await repositories.records.deleteRecords([item.id]);
+
+  expect(store.countUnsyncedEntries()).toBe(2);
+  expect(store.listModifiedEntries()).toMatchObject([{ id: item.id }]);
+});
+
 test('a commit of 5,000 records is one write', async () => {
   const items = Array.from({ length: 5000 }, () => buildItem(unit.id));
 
@@ -70,6 +80,13 @@ test('refuses a value whose UTF-8 size Android could not read back', async () =>
   await expect(seedStore(store, { records: [item] })).rejects.toMatchObject({
     code: 'value_too_large',
   });
+});
+
+test('reports a failed read as unreadable', async () => {
+  const { storage } = await createTestRepositories({ records: [unit] });
+  storage.getMany = () => Promise.reject(new Error('SQLITE_CORRUPT'));
+
+  await expect(RecordStore.open(storage)).rejects.toMatchObject({ code: 'unreadable' });
 });
 
 test('refuses a commit after close', async () => {
