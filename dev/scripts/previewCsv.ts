@@ -40,7 +40,7 @@ async function printPreview(): Promise<void> {
   if (positionals.length !== 1) throw new Error(USAGE);
 
   const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', ...positionals));
-  const preview = await buildImportPreview(await parseCsv(decodeCsv(bytes)));
+  const preview = await buildImportPreview(await parseCsv(await decodeCsv(bytes)));
   const rows = values.search === undefined ? preview.rows : searchRows(preview.rows, values.search);
   const output = {
     rows: rows.map(({ lineNumber, valueCents, hasUnreadableValue, ...fields }) => fields),

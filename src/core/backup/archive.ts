@@ -22,7 +22,7 @@ import { writeZip } from './zipWriter';
 /** Files that macOS and Windows add when a user unpacks an archive and packs it again. */
 const SYSTEM_METADATA_PATH = /^__MACOSX\/|(?:^|\/)(?:\.DS_Store|Thumbs\.db)$/;
 
-export interface BackupSource extends Omit<BackupManifest, 'photoChecksums'> {
+interface BackupSource extends Omit<BackupManifest, 'photoChecksums'> {
   readPhoto: (photo: Photo) => Promise<Uint8Array>;
 }
 

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 
-export interface ZipEntrySource {
+interface ZipEntrySource {
   path: string;
   /** Called when every earlier entry has been written. */
   readBytes: () => Promise<Uint8Array>;

@@ -6,7 +6,8 @@
  */
 export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
-export function readCell(cell = ''): string {
+export function readCell(cell: string | undefined): string {
+  if (!cell) return '';
   const text = cell.trim();
   return text[0] === "'" && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
 }

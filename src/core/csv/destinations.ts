@@ -4,7 +4,7 @@ import type { Unit } from '../records';
 /** Units of the file that share a destination are merged. */
 export type Destination = { kind: 'new'; name: string } | { kind: 'existing'; unitId: string };
 
-export interface DestinationContext {
+interface DestinationContext {
   ownedUnits: readonly Unit[];
   canAddUnits: (unitCount: number) => boolean;
   /** Names a new unit for rows without a unit name. */

@@ -8,7 +8,7 @@ import { FORMULA_PATTERN, joinEscapedTags } from './cellFormats';
 
 const EXPORT_COLUMNS = ['unit', 'area', 'container_label', 'item', 'quantity', 'tags', 'notes'];
 
-export interface CsvExportOptions {
+interface CsvExportOptions {
   unitIds: readonly string[];
   /** Written in place of an empty name, which import would reject. */
   unnamedItemName: string;

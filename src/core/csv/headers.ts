@@ -16,6 +16,8 @@ export const IMPORT_FIELDS = [
 /** `location` holds an area, or a path whose last segment is the container. */
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
+const DELIMITER = /[,;|\t]/;
+
 const ITEM = '(?:item|product|asset|entry|article|object|thing|part|tool|equipment)s?';
 const CONTAINER = '(?:(?:storage|moving) )?(?:box|container|bin|tote|carton|crate|tub)';
 const QUANTITY = '(?:quantity|quantities|qty|qnty|count)';
@@ -108,5 +110,6 @@ export const POSSIBLE_QUANTITY_PATTERN = compilePattern(
 /** Returns the field that `header` names when it is read without the other columns. */
 export function recognizeHeader(header: string): ImportField | undefined {
   const key = normalizeHeader(header);
+  if (DELIMITER.test(key)) return undefined;
   return IMPORT_FIELDS.find((field) => HEADER_PATTERNS[field].some((pattern) => pattern.test(key)));
 }

@@ -10,7 +10,7 @@ import type { RowGroup } from './rowGroups';
 /** A new unit grows beyond the default size until each area has a square of this side. */
 const NEW_AREA_SIDE_FT = 3;
 
-export interface ImportOptions {
+interface ImportOptions {
   /** By the unit's name in the file. A unit without a destination is not imported. */
   destinations: ReadonlyMap<string, Destination>;
   /** Puts items in a container that already has their Label ID, instead of in a new copy. */

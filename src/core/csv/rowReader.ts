@@ -61,6 +61,19 @@ function parseValueCell(text: string): number | null | undefined {
   return valueCents === undefined || checkValueCents(valueCents) ? undefined : valueCents;
 }
 
+/** Tags, quantities and values repeat from row to row, so each distinct cell is parsed once. */
+function memoizeParser<Result>(parse: (text: string) => Result): (text: string) => Result {
+  const resultsByText = new Map<string, Result>();
+  return (text) => {
+    let result = resultsByText.get(text);
+    if (result === undefined) {
+      result = parse(text);
+      resultsByText.set(text, result);
+    }
+    return result;
+  };
+}
+
 function readColumn(cells: readonly string[], column: CsvColumn | undefined): string {
   return column ? readCell(cells[column.index]) : '';
 }
@@ -100,6 +113,9 @@ export function createRowReader(
   const tagColumns = listColumns('tags');
   const notesColumns = listColumns('notes');
   const appendedColumns = appendsUnmatchedColumns ? listColumns(undefined) : [];
+  const parseQuantity = memoizeParser(parseQuantityCell);
+  const parseValue = memoizeParser(parseValueCell);
+  const parseTags = memoizeParser((text) => normalizeTags(format.splitTags(text)));
 
   function readNotes(cells: readonly string[]): string {
     let notes = '';
@@ -113,8 +129,8 @@ export function createRowReader(
   function readTags(cells: readonly string[]): string[] {
     let tags: string[] = [];
     for (const column of tagColumns) {
-      const text = readColumn(cells, column);
-      if (text !== '') tags = normalizeTags(tags.concat(format.splitTags(text)));
+      const columnTags = parseTags(readColumn(cells, column));
+      tags = tags.length === 0 ? columnTags : normalizeTags([...tags, ...columnTags]);
     }
     return tags;
   }
@@ -134,10 +150,10 @@ export function createRowReader(
     if (!format.isItemRow(csvRow)) return 'not_an_item';
     const name = readColumn(cells, nameColumn);
     if (name === '') return 'missing_name';
-    const quantity = parseQuantityCell(readColumn(cells, quantityColumn));
+    const quantity = parseQuantity(readColumn(cells, quantityColumn));
     if (typeof quantity === 'string') return quantity;
 
-    const valueCents = parseValueCell(readColumn(cells, valueColumn));
+    const valueCents = parseValue(readColumn(cells, valueColumn));
     const row: ImportRow = {
       lineNumber,
       unitName: readColumn(cells, unitColumn),

@@ -4,7 +4,7 @@ import type { CsvRow } from './rows';
 import type { CsvTable } from './table';
 
 /** The conventions of the program that wrote a file. */
-export interface SourceFormat {
+interface SourceFormat {
   splitTags: (text: string) => string[];
   pathSeparator: RegExp;
   /** False for a row that describes a location, repeats the header or sums the other rows. */
@@ -14,7 +14,7 @@ export interface SourceFormat {
 /** A slash separates only between spaces, so "N/A" and "Shelf w/ tools" stay whole. */
 const SPACED_PATH_SEPARATOR = / [/\\] |-?>|›/;
 const HOMEBOX_HEADER = /^\s*hb\./i;
-const TOTAL_LABEL = /^\s*(?:grand )?totals?:?\s*$/i;
+const TOTAL_LABEL = /^\s*(?:(?:grand )?total[es]?|totaal|summe|gesamt|razem|итого):?\s*$/i;
 
 function splitPlainTags(text: string): string[] {
   return text.split(text.includes(';') ? ';' : /[,|\n]/);

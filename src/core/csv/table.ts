@@ -21,7 +21,7 @@ const MAX_TITLE_ROW_COUNT = 20;
 const SAMPLE_LENGTH = 8 * 1024;
 const MAX_HEADER_LENGTH = 60;
 const NAME_COLUMN_SCORE = 2;
-const NUMBER = /^\s*\d[\d.,]*\s*$/;
+const NUMBER_EXCEPT_YEAR = /^(?!20\d\d$)\d+(?:[.,]\d+)?$/;
 
 /** Converts CRLF, CR and CRCRLF to LF. On Hermes the pattern is too slow to run on every file. */
 function normalizeLineEndings(fileText: string): string {
@@ -35,15 +35,15 @@ function removeCodeFence(text: string): string {
 }
 
 /**
- * A header names two fields, or names the item and holds no number, which tells it from a row such
- * as "Hammer, Tools, 2". Any other row scores 0.
+ * A header names the item or two other fields. It holds no number except a year, which tells it from
+ * a row such as "Hammer, Tools, 2". Any other row scores 0.
  */
 function scoreHeader(cells: readonly string[]): number {
+  if (cells.some((cell) => NUMBER_EXCEPT_YEAR.test(cell))) return 0;
   const candidates = cells.filter((cell) => cell !== '' && cell.length <= MAX_HEADER_LENGTH);
   const fields = new Set(candidates.map(recognizeHeader));
   fields.delete(undefined);
-  if (fields.has('name') && !cells.some((cell) => NUMBER.test(cell)))
-    return fields.size + NAME_COLUMN_SCORE;
+  if (fields.has('name')) return fields.size + NAME_COLUMN_SCORE;
   return fields.size > 1 ? fields.size : 0;
 }
 

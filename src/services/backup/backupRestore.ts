@@ -9,7 +9,7 @@ import type { PhotoStore } from '@/services/photos/photoStore';
 
 import { listUnitRecords } from './backupExport';
 
-export interface BackupRestoreServices {
+interface BackupRestoreServices {
   copies: CopyRepository;
   photoStore: Pick<PhotoStore, 'importBytes' | 'deletePhotos'>;
 }

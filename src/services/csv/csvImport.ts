@@ -22,8 +22,9 @@ export async function readCsvDocument(
   reportProgress: ReportProgress,
 ): Promise<CsvDraft> {
   assertCsvSize(document.byteCount);
-  const bytes = await document.readBytes(scaleProgress(reportProgress, 0, 0.2));
-  const table = await parseCsv(decodeCsv(bytes), scaleProgress(reportProgress, 0.2, 1));
+  const bytes = await document.readBytes(scaleProgress(reportProgress, 0, 0.1));
+  const text = await decodeCsv(bytes, scaleProgress(reportProgress, 0.1, 0.4));
+  const table = await parseCsv(text, scaleProgress(reportProgress, 0.4, 1));
   return { fileName: document.name, table, matching: guessMatching(table) };
 }
 

@@ -52,6 +52,7 @@ test('rejects a row whose cells an unquoted comma shifted', async () => {
 test.each([
   ['a repeated header', 'item,box\nLamp,B-1\nitem,box'],
   ['a total', 'item,qty\nLamp,2\nTotal,2'],
+  ['a German total', 'Gegenstand;Anzahl\nLampe;2\nSumme:;2'],
   ['a Sortly folder', 'Entry Name,Entry Type\nLamp,Item\nGarage,Folder'],
   ['a Homebox location', 'HB.name,HB.url\nLamp,/item/1\nAttic,/location/2'],
 ])('does not import %s as an item', async (_, text) => {

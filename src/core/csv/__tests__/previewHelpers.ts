@@ -4,7 +4,7 @@ import { buildImportPreview } from '../preview';
 import { parseCsv } from '../table';
 
 export async function previewCsv(content: string | Uint8Array) {
-  return buildImportPreview(await parseCsv(decodeCsv(Buffer.from(content))));
+  return buildImportPreview(await parseCsv(await decodeCsv(Buffer.from(content))));
 }
 
 export async function readFirstRow(text: string) {

@@ -1,3 +1,4 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 
 import { LIMITS } from '../../limits';
@@ -58,12 +59,15 @@ test.each([
   expect(rows.at(-1).name).toBe('Café table');
 });
 
-test('reads Cyrillic text in Windows-1251', async () => {
-  const text = 'Наименование;Количество\nСтол письменный;2\n';
+test.each([
+  ['windows-1251', createSinglebyteEncoder, 'Стол письменный'],
+  ['windows-1253', createSinglebyteEncoder, 'Καρέκλα για τον κήπο'],
+  ['shift_jis', createMultibyteEncoder, '折りたたみ椅子とテント'],
+  ['euc-kr', createMultibyteEncoder, '접이식 의자'],
+])('reads a file in %s', async (encoding, createEncoder, name) => {
+  const { rows } = await previewCsv(createEncoder(encoding)(`item\n${`${name}\n`.repeat(10)}`));
 
-  expect((await previewCsv(createSinglebyteEncoder('windows-1251')(text))).rows).toMatchObject([
-    { name: 'Стол письменный', quantity: 2 },
-  ]);
+  expect(rows[0].name).toBe(name);
 });
 
 test('counts sep lines, titles, blank rows and quoted line breaks in line numbers', async () => {
@@ -77,6 +81,12 @@ test('keeps rows and line numbers across the chunks of a large file', async () =
 
   expect(rows.filter((row) => row.notes === 'a "tall",\nold')).toHaveLength(30_000);
   expect(rows.at(-1).lineNumber).toBe(60_000);
+});
+
+test('keeps characters that span two chunks of a large file', async () => {
+  const { rows } = await previewCsv(`item\n${'📦📦📦\n'.repeat(20_000)}`);
+
+  expect(rows.filter((row) => row.name === '📦📦📦')).toHaveLength(20_000);
 });
 
 test('keeps the commas of a single column', async () => {
