@@ -30,16 +30,13 @@ interface CaptureState {
  */
 export class CaptureQueue {
   readonly state = createStore<CaptureState>(() => ({ savingCount: 0, failures: [], itemIds: [] }));
-  private readonly directory: string;
   private readonly runSerially = createSerialQueue();
   private hasRecoveredShots = false;
 
   constructor(
     private readonly database: LocalDatabase,
     private readonly fileStore: FileStore,
-  ) {
-    this.directory = `${database.directory}/captures`;
-  }
+  ) {}
 
   /** Checks `shotCount` more shots in the unit `unitId`, on top of those that are not yet photos. */
   findLimitProblem(unitId: string, shotCount = 1): LimitProblem | undefined {
@@ -59,7 +56,8 @@ export class CaptureQueue {
     if (this.hasRecoveredShots) return;
     this.hasRecoveredShots = true;
     const inventory = this.database.store.getInventory();
-    const recoveries = this.fileStore.listFileNames(this.directory).map((fileName) => {
+    const fileNames = this.fileStore.listFileNames(this.database.captureDirectory);
+    const recoveries = fileNames.map((fileName) => {
       const itemId = fileName.slice(0, -FILE_EXTENSION.length);
       const item = inventory.getRecordOfType('item', itemId);
       return item
@@ -87,7 +85,7 @@ export class CaptureQueue {
   }
 
   private getPicturePath(itemId: string): string {
-    return `${this.directory}/${itemId}${FILE_EXTENSION}`;
+    return `${this.database.captureDirectory}/${itemId}${FILE_EXTENSION}`;
   }
 
   private async processShot(shot: Shot): Promise<void> {

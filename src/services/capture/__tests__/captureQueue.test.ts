@@ -17,7 +17,7 @@ async function openQueue(services) {
     services,
     queue,
     listRecords: (type) => database.store.getInventory().listRecords(type),
-    listPictureFiles: () => fileStore.listFileNames(`${database.directory}/captures`),
+    listPictureFiles: () => fileStore.listFileNames(database.captureDirectory),
     takeShot() {
       const path = `camera/${services.random.createId()}.jpg`;
       fileStore.files.set(path, Buffer.from('picture'));
