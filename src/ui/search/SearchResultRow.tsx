@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Container, Item } from '@/core/records';
@@ -40,13 +40,13 @@ function findDetailExcerpt(record: Item | Container, words: readonly string[]): 
   return findMatchExcerpt(tags, unmatchedWords) ?? findMatchExcerpt(record.notes, unmatchedWords);
 }
 
-export function SearchResultRow({
+/** Memoized because each keystroke renders the list once before its results arrive. */
+export const SearchResultRow = memo(function SearchResultRow({
   row,
   matchedWords,
   selection,
 }: SearchResultRowProps): ReactElement {
   const { record, location } = row;
-  const inventory = useInventory();
   const findMatches: MatchFinder = (text) => findMatchRanges(text, matchedWords);
   const unitName = (
     <AppText variant="caption" numberOfLines={1}>
@@ -55,14 +55,13 @@ export function SearchResultRow({
   );
 
   if (record.type === 'area') {
-    const contents = describeContents(inventory.getTotals(record.id));
     return (
       <ListRow
         leading={<PhotoThumbnail photoId={undefined} placeholderIcon={LayoutDashboard} />}
         title={<LocationLine location={location} findMatches={findMatches} />}
         subtitle={
           <>
-            <AppText variant="secondary">{searchText.areaContents(contents)}</AppText>
+            <AreaContents areaId={record.id} />
             {unitName}
           </>
         }
@@ -92,4 +91,9 @@ export function SearchResultRow({
       {unitName}
     </RecordRow>
   );
+});
+
+function AreaContents({ areaId }: { areaId: string }): ReactElement {
+  const contents = describeContents(useInventory().getTotals(areaId));
+  return <AppText variant="secondary">{searchText.areaContents(contents)}</AppText>;
 }

@@ -1,9 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
-import type { Inventory } from '@/core/inventory';
 import { SEARCH_PAGE_SIZE, type SearchResults } from '@/core/search/searchIndex';
-import { useInventory } from '@/hooks/useInventory';
+import { useInventoryWhileFocused } from '@/hooks/useInventoryWhileFocused';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { useTagFilter } from '@/ui/records';
 
@@ -16,15 +14,6 @@ export interface Search {
   loadNextPage: () => void;
   /** Returns the ids of all matching items and containers, including those not yet loaded. */
   listSelectableIds: () => string[];
-}
-
-/** Keeps its identity while the screen is covered, so that edits elsewhere start no search. */
-function useInventoryWhileFocused(): Inventory {
-  const inventory = useInventory();
-  const isFocused = useIsFocused();
-  const [retainedInventory, setRetainedInventory] = useState(inventory);
-  if (isFocused && retainedInventory !== inventory) setRetainedInventory(inventory);
-  return retainedInventory;
 }
 
 export function useSearch(query: string, unitId: string | undefined): Search {
@@ -48,7 +37,9 @@ export function useSearch(query: string, unitId: string | undefined): Search {
   useEffect(() => {
     const controller = new AbortController();
     void index.prepare(controller.signal).then(() => {
-      if (!controller.signal.aborted) setResults(index.search({ query, unitId, tag, limit }));
+      if (controller.signal.aborted) return;
+      // Rendering the rows must not delay the next keystroke.
+      startTransition(() => setResults(index.search({ query, unitId, tag, limit })));
     });
     return () => controller.abort();
   }, [index, inventory, query, unitId, tag, limit]);
