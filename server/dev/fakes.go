@@ -16,7 +16,7 @@ import (
 
 const (
 	fakeReceiptPrefix = "fake-receipt:"
-	fakeIDTokenPrefix = "fake-id-token:"
+	fakeIDTokenPrefix = "fake-id-token:" //nolint:gosec // A prefix, not a credential.
 )
 
 // fakeEntitlementVerifier accepts the receipts of the app's billing fake.

@@ -70,9 +70,9 @@ func DeleteNamespace(ctx context.Context, cfg config.Redis) (err error) {
 	defer func() { err = errors.Join(err, client.Close()) }()
 
 	keys := client.Scan(ctx, 0, "asynq:{"+cfg.Namespace+"}:*", 1000).Iterator()
-	for keys.Next(ctx) {
-		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
-			return fmt.Errorf("delete Redis key %s: %w", keys.Val(), err)
+	for key := range keys.Vals(ctx) {
+		if err := client.Del(ctx, key).Err(); err != nil {
+			return fmt.Errorf("delete Redis key %s: %w", key, err)
 		}
 	}
 	if err := keys.Err(); err != nil {

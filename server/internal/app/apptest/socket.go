@@ -37,7 +37,7 @@ func (c *Client) DialSocket(tb testing.TB) (Socket, Response) {
 	body, err := io.ReadAll(response.Body)
 	require.NoError(tb, err)
 	if conn != nil {
-		tb.Cleanup(func() { conn.Close() })
+		tb.Cleanup(func() { _ = conn.Close() })
 		require.NoError(tb, conn.SetReadDeadline(time.Now().Add(waittest.Timeout)))
 	}
 	return Socket{conn}, Response{Status: response.StatusCode, Header: response.Header, Body: body}

@@ -128,7 +128,7 @@ func (*session) Logout() error                        { return nil }
 // Reset is called after the reply to each message.
 func (s *session) Reset() {
 	if len(s.recipients) > 0 && s.server.disconnectsAfterMessage.Load() {
-		s.conn.Close()
+		_ = s.conn.Close()
 	}
 	s.recipients = nil
 }
