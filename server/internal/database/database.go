@@ -6,6 +6,9 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -24,7 +27,11 @@ const (
 
 // Open returns a pool of at most maxConnections connections to the database at url.
 func Open(url string, maxConnections int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	dialector := postgres.New(postgres.Config{
+		DSN:          url,
+		OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(scanTimestampsAsUTC)},
+	})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		// GORM's log lines contain bound values, which include inventory text.
 		Logger: logger.Discard,
 		// Services open their own transactions.
@@ -41,6 +48,13 @@ func Open(url string, maxConnections int) (*gorm.DB, error) {
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
 	return db, nil
+}
+
+// scanTimestampsAsUTC replaces pgx's default, the process's time zone, which responses would show.
+func scanTimestampsAsUTC(_ context.Context, conn *pgx.Conn) error {
+	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+	return nil
 }
 
 // Close closes the connection pool of db.

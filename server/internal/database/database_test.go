@@ -2,6 +2,7 @@ package database_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -40,4 +41,13 @@ func TestRotateEpochStartsNewEpoch(t *testing.T) {
 	require.NoError(t, err)
 	assert.NotEqual(t, previous.ID, current.ID)
 	assert.Equal(t, now, current.StartedAt.UTC())
+}
+
+func TestTimestampsAreReadInUTC(t *testing.T) {
+	t.Parallel()
+
+	epoch, err := database.ReadEpoch(databasetest.Open(t))
+
+	require.NoError(t, err)
+	assert.Same(t, time.UTC, epoch.StartedAt.Location())
 }

@@ -18,7 +18,7 @@ type cursor struct {
 }
 
 func (c cursor) encode() string {
-	return c.changedAt.UTC().Format(time.RFC3339Nano) + cursorSeparator + c.entryID.String()
+	return c.changedAt.Format(time.RFC3339Nano) + cursorSeparator + c.entryID.String()
 }
 
 func decodeCursor(text string) (cursor, error) {

@@ -48,6 +48,6 @@ func convertUser(user account.User) api.User {
 		Email:          user.Email,
 		Plan:           api.Plan(user.Plan),
 		HistoryEnabled: user.HistoryEnabled,
-		CreatedAt:      user.CreatedAt.UTC(),
+		CreatedAt:      user.CreatedAt,
 	}
 }

@@ -76,7 +76,7 @@ func (r *Record) MarshalJSON() ([]byte, error) {
 		treeFields: r.treeFields(),
 		UnitID:     r.UnitID,
 		Version:    r.Version,
-		UpdatedAt:  r.UpdatedAt.UTC(),
+		UpdatedAt:  r.UpdatedAt,
 		UpdatedBy:  r.UpdatedBy,
 	}
 	if r.Type == TypePhoto {
