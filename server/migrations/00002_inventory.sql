@@ -42,16 +42,9 @@ CREATE TABLE purged_units (
     PRIMARY KEY (owner_id, unit_id)
 );
 
--- Totals over the owner's records that are neither deleted nor under a deleted record.
-CREATE TABLE inventory_usage (
-    owner_id             uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-    unit_count           bigint NOT NULL,
-    item_count           bigint NOT NULL,
-    photo_count          bigint NOT NULL,
-    photo_bytes          bigint NOT NULL,
-    uploaded_photo_count bigint NOT NULL,
-    uploaded_photo_bytes bigint NOT NULL
-);
+-- Totals over the user's records that are neither deleted nor under a deleted record. They are in
+-- the row that every write locks, so one statement locks and reads them.
+ALTER TABLE users ADD inventory_usage jsonb NOT NULL DEFAULT '{}';
 
 CREATE TABLE idempotency_records (
     user_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -70,4 +63,5 @@ CREATE INDEX idempotency_records_device_idx ON idempotency_records (user_id, dev
     WHERE response_body IS NOT NULL;
 
 -- +goose Down
-DROP TABLE idempotency_records, inventory_usage, purged_units, removals, records;
+ALTER TABLE users DROP inventory_usage;
+DROP TABLE idempotency_records, purged_units, removals, records;

@@ -32,7 +32,7 @@ func (d *Deleter) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		return err
 	}
 	err = db.Transaction(func(tx *gorm.DB) error {
-		if _, err := LockUsers(tx, affectedUserIDs...); err != nil {
+		if err := LockUsers(tx, affectedUserIDs...); err != nil {
 			return err
 		}
 		return tx.Exec(deleteUserSQL, userID).Error

@@ -27,28 +27,24 @@ type User struct {
 	CreatedAt time.Time
 }
 
-// rowLock excludes other writers and lets foreign key checks proceed.
-var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
+// WithRowLock makes a query of the users table lock its rows until the transaction ends. The lock
+// excludes other writers and lets foreign key checks proceed. Locking in id order prevents deadlocks.
+func WithRowLock(query *gorm.DB) *gorm.DB {
+	return query.Table("users").Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Order("id")
+}
 
 // LockUser locks the user's row until tx ends. It returns an apperror.NotFound error if the user
 // does not exist.
 func LockUser(tx *gorm.DB, id uuid.UUID) (User, error) {
-	return FindUserByID(tx.Clauses(rowLock), id)
+	return FindUserByID(WithRowLock(tx), id)
 }
 
-// LockUsers locks the rows of the given users until tx ends and returns those that exist. Locking
-// in id order prevents deadlocks.
-func LockUsers(tx *gorm.DB, ids ...uuid.UUID) (map[uuid.UUID]*User, error) {
-	var users []*User
-	err := tx.Clauses(rowLock).Where("id IN ?", ids).Order("id").Find(&users).Error
-	if err != nil {
-		return nil, fmt.Errorf("lock users %v: %w", ids, err)
+// LockUsers locks the rows of the given users until tx ends.
+func LockUsers(tx *gorm.DB, ids ...uuid.UUID) error {
+	if err := WithRowLock(tx).Find(&[]User{}, "id IN ?", ids).Error; err != nil {
+		return fmt.Errorf("lock users %v: %w", ids, err)
 	}
-	usersByID := make(map[uuid.UUID]*User, len(users))
-	for _, user := range users {
-		usersByID[user.ID] = user
-	}
-	return usersByID, nil
+	return nil
 }
 
 // FindUserByID returns an apperror.NotFound error if the user does not exist.

@@ -104,12 +104,11 @@ func (r *changeReader) resolveEntries() ([]*Record, []Removal, error) {
 }
 
 func (r *changeReader) loadAncestorsOfSharedRecords() (*tree, error) {
-	var sharedRecords []*Record
+	var parentIDs []uuid.UUID
 	for _, entry := range r.entries {
-		if entry.Record.OwnerID != r.permissions.userID {
-			sharedRecords = append(sharedRecords, &entry.Record)
+		if entry.Record.OwnerID != r.permissions.userID && entry.Record.ParentID != nil {
+			parentIDs = append(parentIDs, *entry.Record.ParentID)
 		}
 	}
-	ancestors := newTree()
-	return ancestors, ancestors.loadWithAncestors(r.tx, listAncestorIDs(sharedRecords)...)
+	return loadTree(r.tx, parentIDs...)
 }

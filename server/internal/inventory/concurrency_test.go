@@ -42,7 +42,7 @@ func TestPushDoesNotWaitForTheOwnerOfAnUntouchedUnit(t *testing.T) {
 	defer cancel()
 
 	err := s.DB.Transaction(func(tx *gorm.DB) error {
-		if _, err := account.LockUsers(tx, s.phone.User.ID); err != nil {
+		if err := account.LockUsers(tx, s.phone.User.ID); err != nil {
 			return err
 		}
 		_, err := s.Inventory.Push(ctx, editor.User.ID, editor.NewBatch(inventorytest.NewUnit().Create()))

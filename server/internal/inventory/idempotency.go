@@ -12,10 +12,11 @@ import (
 )
 
 type idempotencyRecord struct {
+	PushResponse
+
 	UserID    uuid.UUID
 	BatchID   uuid.UUID
 	DeviceID  uuid.UUID
-	Response  PushResponse `gorm:"embedded"`
 	CreatedAt time.Time
 }
 
@@ -27,24 +28,25 @@ func findStoredResponse(tx *gorm.DB, userID, batchID uuid.UUID) (response PushRe
 		return PushResponse{}, false, nil
 	case err != nil:
 		return PushResponse{}, false, fmt.Errorf("find stored response: %w", err)
-	case len(record.Response.Body) == 0:
+	case len(record.Body) == 0:
 		return PushResponse{}, false, apperror.Errorf(apperror.BatchSuperseded, "batch %s precedes the device's last batch", batchID)
 	default:
-		return record.Response, true, nil
+		return record.PushResponse, true, nil
 	}
 }
 
 // storeResponse erases the device's previous response, which the device has evidently received.
 // The key remains, so that a delayed copy of that batch is still not applied twice.
 func storeResponse(tx *gorm.DB, record idempotencyRecord) error {
-	err := tx.Model(&idempotencyRecord{}).
-		Where("user_id = ? AND device_id = ? AND response_body IS NOT NULL", record.UserID, record.DeviceID).
-		Update("response_body", gorm.Expr("NULL")).Error
+	err := tx.Exec(`
+		WITH erased AS (
+			UPDATE idempotency_records SET response_body = NULL
+			WHERE user_id = @UserID AND device_id = @DeviceID AND response_body IS NOT NULL
+		)
+		INSERT INTO idempotency_records (user_id, batch_id, device_id, has_conflict, response_body, created_at)
+		VALUES (@UserID, @BatchID, @DeviceID, @HasConflict, @Body, @CreatedAt)`, record).Error
 	if err != nil {
-		return fmt.Errorf("erase previous response of device %s: %w", record.DeviceID, err)
-	}
-	if err := tx.Create(&record).Error; err != nil {
-		return fmt.Errorf("store response: %w", err)
+		return fmt.Errorf("store response for device %s: %w", record.DeviceID, err)
 	}
 	return nil
 }

@@ -146,7 +146,7 @@ func (m *merger) reserveSubtree(root *Record) error {
 	if root.Type == TypeArea && len(m.tree.listUndeletedChildren(root.UnitID, TypeArea)) >= maxAreasPerUnit {
 		return rejectf(ReasonInvalid, "area count exceeds the limit of %d per unit", maxAreasPerUnit)
 	}
-	return m.writes.owners[root.OwnerID].reserveUsage(m.tree.listUndeletedSubtree(root)...)
+	return m.writes.owners[root.OwnerID].reserveUsage(m.tree.listUndeletedSubtree(root))
 }
 
 // writeRecord attributes the record's new state to the user and the device.

@@ -89,7 +89,7 @@ func (m *merger) storeValues(record, parent *Record, values fieldValues) error {
 		}
 	}
 	if wasLive && !isLive {
-		m.writes.owners[record.OwnerID].releaseUsage(m.tree.listUndeletedSubtree(record)...)
+		m.writes.owners[record.OwnerID].releaseUsage(m.tree.listUndeletedSubtree(record))
 	}
 
 	finishRevision := m.beginRevision(record)

@@ -97,7 +97,11 @@ func (r shareRow) effectiveAccess() Access {
 	}
 }
 
-func loadPermissions(tx *gorm.DB, userID uuid.UUID) (permissions, error) {
+// loadPermissions returns the user's permissions for the records of ownerIDs.
+func loadPermissions(tx *gorm.DB, userID uuid.UUID, ownerIDs []uuid.UUID) (permissions, error) {
+	if !slices.ContainsFunc(ownerIDs, func(ownerID uuid.UUID) bool { return ownerID != userID }) {
+		return permissions{userID: userID}, nil
+	}
 	var rows []shareRow
 	err := tx.Raw(`
 		SELECT unit_id, access, status, start_version, users.plan AS owner_plan

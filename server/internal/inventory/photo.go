@@ -39,7 +39,7 @@ func (s *Service) CompletePhotoUpload(ctx context.Context, userID, photoID uuid.
 		}
 		if !record.Uploaded {
 			owner := writes.owners[record.OwnerID]
-			owner.usage = owner.usage.add(usage{UploadedPhotoCount: 1, UploadedPhotoBytes: record.PhotoBytes})
+			owner.Usage = owner.Usage.add(usage{UploadedPhotoCount: 1, UploadedPhotoBytes: record.PhotoBytes})
 			record.Uploaded = true
 			writes.addRecord(record, writeUpdate)
 		}
@@ -63,7 +63,7 @@ func lockUploadablePhoto(tx *gorm.DB, writes *writeSet, userID, photoID uuid.UUI
 		return photo.record, nil
 	case !photo.isLive:
 		return nil, apperror.Errorf(apperror.NotFound, "photo %s is deleted", photoID)
-	case !owner.usage.allowsUpload(photo.record.PhotoBytes, owner.Plan):
+	case !owner.Usage.allowsUpload(photo.record.PhotoBytes, owner.Plan):
 		return nil, apperror.Errorf(apperror.PhotoQuotaExceeded, "photo %s exceeds the %s plan's storage quota", photoID, owner.Plan)
 	default:
 		return photo.record, nil
@@ -77,12 +77,12 @@ type visiblePhoto struct {
 }
 
 func findVisiblePhoto(tx *gorm.DB, userID, photoID uuid.UUID) (visiblePhoto, error) {
-	permissions, err := loadPermissions(tx, userID)
+	path, err := loadTree(tx, photoID)
 	if err != nil {
 		return visiblePhoto{}, err
 	}
-	path := newTree()
-	if err := path.loadWithAncestors(tx, photoID); err != nil {
+	permissions, err := loadPermissions(tx, userID, path.listOwnerIDs())
+	if err != nil {
 		return visiblePhoto{}, err
 	}
 

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"stowmap/server/internal/account"
 	"stowmap/server/internal/apperror"
 	"stowmap/server/internal/database"
 	"stowmap/server/internal/plan"
@@ -80,12 +79,12 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, query PullQuery) (
 }
 
 func readPage(tx *gorm.DB, userID uuid.UUID, query PullQuery) (Page, error) {
-	permissions, err := loadPermissions(tx, userID)
+	page, err := readPageHeader(tx, userID)
 	if err != nil {
 		return Page{}, err
 	}
-	page, err := readPageHeader(tx, permissions)
-	if err != nil {
+	var permissions permissions
+	if page.UnitVersions, permissions, err = listVisibleUnits(tx, userID); err != nil {
 		return Page{}, err
 	}
 
@@ -112,41 +111,43 @@ func readPage(tx *gorm.DB, userID uuid.UUID, query PullQuery) (Page, error) {
 	return page, err
 }
 
-// readPageHeader reads the part of a page that does not depend on the cursor.
-func readPageHeader(tx *gorm.DB, permissions permissions) (Page, error) {
+// readPageHeader reads the part of a page that describes the database and the account.
+func readPageHeader(tx *gorm.DB, userID uuid.UUID) (Page, error) {
 	epoch, err := database.ReadEpoch(tx)
 	if err != nil {
 		return Page{}, err
 	}
-	user, err := account.FindUserByID(tx, permissions.userID)
-	if err != nil {
-		return Page{}, err
-	}
-	page := Page{
-		DatabaseEpoch:          epoch.ID,
-		DatabaseEpochStartedAt: epoch.StartedAt.UTC(),
-		Plan:                   user.Plan,
-		PurgedUnitIDs:          []uuid.UUID{},
-	}
-	if page.UnitVersions, err = listUnitVersions(tx, permissions); err != nil {
-		return Page{}, err
+	var user struct {
+		Plan          plan.Plan
+		PurgedUnitIDs []uuid.UUID `gorm:"serializer:json"`
 	}
 	// A device can create a purged unit again after a database restore.
-	err = tx.Raw(`
-		SELECT unit_id FROM purged_units WHERE owner_id = @user
-		EXCEPT SELECT id FROM records WHERE owner_id = @user AND type = 'unit'`,
-		sql.Named("user", user.ID)).Scan(&page.PurgedUnitIDs).Error
-	if err != nil {
-		return Page{}, fmt.Errorf("list purged units: %w", err)
+	result := tx.Raw(`
+		SELECT plan, to_json(ARRAY(
+			SELECT unit_id FROM purged_units WHERE owner_id = users.id
+			EXCEPT SELECT id FROM records WHERE owner_id = users.id AND type = 'unit'
+		)) AS purged_unit_ids
+		FROM users WHERE id = ?`, userID).Find(&user)
+	if result.Error != nil {
+		return Page{}, fmt.Errorf("read plan and purged units: %w", result.Error)
 	}
-	return page, nil
+	if result.RowsAffected == 0 {
+		return Page{}, errUserDeleted
+	}
+	return Page{
+		DatabaseEpoch:          epoch.ID,
+		DatabaseEpochStartedAt: epoch.StartedAt,
+		Plan:                   user.Plan,
+		PurgedUnitIDs:          user.PurgedUnitIDs,
+	}, nil
 }
 
-func listUnitVersions(tx *gorm.DB, permissions permissions) ([]UnitVersion, error) {
-	units := []UnitVersion{}
+func listVisibleUnits(tx *gorm.DB, userID uuid.UUID) ([]UnitVersion, permissions, error) {
+	var units []UnitVersion
 	err := tx.Raw(`
 		SELECT units.id AS unit_id, users.version, units.owner_id, users.email AS owner_email, users.plan AS owner_plan,
-			inventory_usage.photo_count AS owner_photo_count, inventory_usage.photo_bytes AS owner_photo_bytes,
+			(inventory_usage -> 'photoCount')::bigint AS owner_photo_count,
+			(inventory_usage -> 'photoBytes')::bigint AS owner_photo_bytes,
 			(SELECT count(*) FROM shares WHERE shares.unit_id = units.id AND status = 'active') AS member_count
 		FROM (
 			SELECT id, owner_id FROM records WHERE owner_id = @user AND type = 'unit'
@@ -154,13 +155,21 @@ func listUnitVersions(tx *gorm.DB, permissions permissions) ([]UnitVersion, erro
 			SELECT unit_id, owner_id FROM shares WHERE member_id = @user AND status = 'active'
 		) AS units
 		JOIN users ON users.id = units.owner_id
-		LEFT JOIN inventory_usage USING (owner_id)
-		ORDER BY units.id`, sql.Named("user", permissions.userID)).Scan(&units).Error
+		ORDER BY units.id`, sql.Named("user", userID)).Find(&units).Error
 	if err != nil {
-		return nil, fmt.Errorf("list visible units: %w", err)
+		return nil, permissions{}, fmt.Errorf("list visible units: %w", err)
+	}
+
+	ownerIDs := make([]uuid.UUID, len(units))
+	for index, unit := range units {
+		ownerIDs[index] = unit.OwnerID
+	}
+	userPermissions, err := loadPermissions(tx, userID, ownerIDs)
+	if err != nil {
+		return nil, permissions{}, err
 	}
 	for index, unit := range units {
-		units[index].Access = permissions.resolveUnitAccess(unit.OwnerID, unit.UnitID)
+		units[index].Access = userPermissions.resolveUnitAccess(unit.OwnerID, unit.UnitID)
 	}
-	return units, nil
+	return units, userPermissions, nil
 }

@@ -166,7 +166,8 @@ func TestPullFromAnEarlierEpochIgnoresTheCursor(t *testing.T) {
 	})
 
 	require.NoError(t, err)
-	assert.Equal(t, epoch, database.Epoch{ID: page.DatabaseEpoch, StartedAt: page.DatabaseEpochStartedAt})
+	assert.Equal(t, epoch.ID, page.DatabaseEpoch)
+	assert.Equal(t, epoch.StartedAt, page.DatabaseEpochStartedAt)
 	assert.Equal(t, inventorytest.CollectIDs(s.Drafts()...), collectRecordIDs(page))
 }
 

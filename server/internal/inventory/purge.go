@@ -41,7 +41,7 @@ func (s *Service) PurgeDeletedRecords(ctx context.Context) error {
 }
 
 func purgeRecords(tx *gorm.DB, writes *writeSet, ownerID uuid.UUID, cutoff time.Time) (err error) {
-	if writes.owners, err = lockOwners(tx, ownerID); err != nil {
+	if writes.owners, err = lockOwners(tx.Where("id = ?", ownerID)); err != nil {
 		return err
 	}
 	var roots []*Record

@@ -83,7 +83,7 @@ func TestDeletingTheUserDeletesAllInventoryRows(t *testing.T) {
 
 	require.NoError(t, s.DB.Delete(&s.phone.User).Error)
 
-	for _, table := range []string{"records", "removals", "inventory_usage", "idempotency_records", "history_entries", "history_contents"} {
+	for _, table := range []string{"records", "removals", "idempotency_records", "history_entries", "history_contents"} {
 		assert.Zero(t, s.CountRows(t, table), table)
 	}
 }

@@ -60,7 +60,7 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, batch Batch) (Push
 			return err
 		}
 		return storeResponse(tx, idempotencyRecord{
-			UserID: userID, BatchID: batch.BatchID, DeviceID: batch.DeviceID, Response: response, CreatedAt: merger.now,
+			UserID: userID, BatchID: batch.BatchID, DeviceID: batch.DeviceID, PushResponse: response, CreatedAt: merger.now,
 		})
 	})
 	if err != nil {

@@ -22,14 +22,13 @@ func listReferencedIDs(edits []*edit) []uuid.UUID {
 
 // loadState reads all that applyEdits needs for edits.
 func (m *merger) loadState(tx *gorm.DB, userID uuid.UUID, edits []*edit) (err error) {
-	if m.permissions, err = loadPermissions(tx, userID); err != nil {
+	if m.tree, err = loadTree(tx, listReferencedIDs(edits)...); err != nil {
+		return err
+	}
+	if m.permissions, err = loadPermissions(tx, userID, m.tree.listOwnerIDs()); err != nil {
 		return err
 	}
 	if m.usedQRTokens, err = loadUsedQRTokens(tx, edits); err != nil {
-		return err
-	}
-	m.tree = newTree()
-	if err := m.tree.loadWithAncestors(tx, listReferencedIDs(edits)...); err != nil {
 		return err
 	}
 	if err := m.tree.loadChildrenOfType(tx, m.listRecordsWithHistory(), TypePhoto); err != nil {

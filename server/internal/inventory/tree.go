@@ -49,6 +49,17 @@ func (t *tree) moveRecord(record, parent *Record) {
 	record.ParentID = &parent.ID
 }
 
+// listOwnerIDs returns the owner of each unit.
+func (t *tree) listOwnerIDs() []uuid.UUID {
+	var ownerIDs []uuid.UUID
+	for _, record := range t.records {
+		if record.Type == TypeUnit {
+			ownerIDs = append(ownerIDs, record.OwnerID)
+		}
+	}
+	return ownerIDs
+}
+
 // findParent returns nil for a unit.
 func (t *tree) findParent(record *Record) *Record {
 	if record.ParentID == nil {

@@ -2,7 +2,6 @@ package inventory
 
 import (
 	"fmt"
-	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -11,18 +10,25 @@ import (
 	"stowmap/server/internal/database"
 )
 
-// loadWithAncestors adds the records that exist among ids, and their ancestors. It runs one query
-// per tree level. The records can belong to anyone: permissions decides who may use them.
-func (t *tree) loadWithAncestors(tx *gorm.DB, ids ...uuid.UUID) error {
-	for ids = t.listMissingIDs(ids); len(ids) > 0; ids = t.listMissingIDs(ids) {
-		var records []*Record
-		if err := tx.Where("id = ANY(?)", database.Array(ids)).Find(&records).Error; err != nil {
-			return fmt.Errorf("load %d records: %w", len(ids), err)
-		}
-		t.addRecords(records...)
-		ids = listAncestorIDs(records)
+// loadTree returns the records that exist among ids, and their ancestors. The records can
+// belong to anyone: permissions decides who may use them.
+func loadTree(tx *gorm.DB, ids ...uuid.UUID) (*tree, error) {
+	if len(ids) == 0 {
+		return newTree(), nil
 	}
-	return nil
+	// A record has at most three ancestors below its unit. The innermost subquery hides the array's
+	// length, so that PostgreSQL reuses one plan: planning takes longer than running a small batch.
+	var records []*Record
+	err := tx.Where(`id = ANY(ARRAY(
+		SELECT unnest(ARRAY[child.id, child.parent_id, parent.parent_id, grandparent.parent_id, child.unit_id])
+		FROM records AS child
+		LEFT JOIN records AS parent ON parent.id = child.parent_id
+		LEFT JOIN records AS grandparent ON grandparent.id = parent.parent_id
+		WHERE child.id = ANY((SELECT ?::uuid[])::uuid[])))`, database.Array(ids)).Find(&records).Error
+	if err != nil {
+		return nil, fmt.Errorf("load %d records with their ancestors: %w", len(ids), err)
+	}
+	return newTree(records...), nil
 }
 
 // loadDescendants adds all descendants of roots, without Content. It runs one query per tree level.
@@ -57,25 +63,4 @@ func (t *tree) loadChildren(query *gorm.DB, parents []*Record) ([]*Record, error
 	}
 	t.addRecords(children...)
 	return children, nil
-}
-
-func (t *tree) listMissingIDs(ids []uuid.UUID) []uuid.UUID {
-	missingIDs := map[uuid.UUID]bool{}
-	for _, id := range ids {
-		if t.records[id] == nil {
-			missingIDs[id] = true
-		}
-	}
-	return slices.Collect(maps.Keys(missingIDs))
-}
-
-// listAncestorIDs returns the ancestors that records name directly: their parents and units.
-func listAncestorIDs(records []*Record) []uuid.UUID {
-	var ids []uuid.UUID
-	for _, record := range records {
-		if record.ParentID != nil {
-			ids = append(ids, *record.ParentID, record.UnitID)
-		}
-	}
-	return ids
 }

@@ -2,17 +2,17 @@ package inventory
 
 import "stowmap/server/internal/plan"
 
-// usage totals the records that count toward an owner's limits.
+// usage totals the records that count toward an owner's limits. It is stored in users.inventory_usage.
 type usage struct {
-	UnitCount          int
-	ItemCount          int
-	PhotoCount         int
-	PhotoBytes         int64
-	UploadedPhotoCount int
-	UploadedPhotoBytes int64
+	UnitCount          int   `json:"unitCount"`
+	ItemCount          int   `json:"itemCount"`
+	PhotoCount         int   `json:"photoCount"`
+	PhotoBytes         int64 `json:"photoBytes"`
+	UploadedPhotoCount int   `json:"uploadedPhotoCount"`
+	UploadedPhotoBytes int64 `json:"uploadedPhotoBytes"`
 }
 
-func measureUsage(records ...*Record) usage {
+func measureUsage(records []*Record) usage {
 	var total usage
 	for _, record := range records {
 		switch record.Type {

@@ -2,6 +2,8 @@ package inventory
 
 import (
 	"fmt"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -58,9 +60,7 @@ func (w *writeSet) addRemoval(record *Record) {
 }
 
 func (w *writeSet) save(tx *gorm.DB) error {
-	steps := []func(*gorm.DB) error{
-		w.insertRecords, w.updateRecords, w.updateVersions, w.insertRemovals, w.saveOwnerVersions, w.saveOwnerUsage,
-	}
+	steps := []func(*gorm.DB) error{w.insertRecords, w.updateRecords, w.updateVersions, w.insertRemovals, w.updateOwners}
 	for _, step := range steps {
 		if err := step(tx); err != nil {
 			return err
@@ -122,6 +122,25 @@ func (w *writeSet) insertRemovals(tx *gorm.DB) error {
 	).Error
 	if err != nil {
 		return fmt.Errorf("insert %d removals: %w", len(w.removals), err)
+	}
+	return nil
+}
+
+func (w *writeSet) updateOwners(tx *gorm.DB) error {
+	owners := slices.DeleteFunc(slices.Collect(maps.Values(w.owners)), func(o *owner) bool { return !o.isChanged })
+	if len(owners) == 0 {
+		return nil
+	}
+	err := tx.Exec(`
+		UPDATE users SET version = changed.version, inventory_usage = changed.usage
+		FROM unnest(?::uuid[], ?::bigint[], ?::jsonb[]) AS changed (id, version, usage)
+		WHERE users.id = changed.id`,
+		bindColumn(owners, func(o *owner) uuid.UUID { return o.ID }),
+		bindColumn(owners, func(o *owner) int64 { return o.Version }),
+		bindColumn(owners, func(o *owner) usage { return o.Usage }),
+	).Error
+	if err != nil {
+		return fmt.Errorf("update version and usage of %d owners: %w", len(owners), err)
 	}
 	return nil
 }

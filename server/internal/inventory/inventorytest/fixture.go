@@ -90,11 +90,16 @@ func requireCorrectUsage(tb testing.TB, db *gorm.DB) {
 			UNION ALL
 			SELECT records.* FROM records JOIN live ON live.id = records.parent_id WHERE records.deleted_at IS NULL
 		)
-		SELECT * FROM inventory_usage
-		EXCEPT
-		SELECT users.id, count(*) FILTER (WHERE type = 'unit'), count(*) FILTER (WHERE type = 'item'),
-			count(*) FILTER (WHERE type = 'photo'), coalesce(sum(photo_bytes), 0),
-			count(*) FILTER (WHERE uploaded), coalesce(sum(photo_bytes) FILTER (WHERE uploaded), 0)
-		FROM users LEFT JOIN live ON live.owner_id = users.id GROUP BY users.id`).Scan(&mismatches).Error)
-	require.Empty(tb, mismatches, "rows of inventory_usage differ from a recount of the live records")
+		SELECT users.id, inventory_usage::text
+		FROM users LEFT JOIN live ON live.owner_id = users.id
+		WHERE users.version > 0
+		GROUP BY users.id
+		HAVING inventory_usage <> jsonb_build_object(
+			'unitCount', count(*) FILTER (WHERE type = 'unit'),
+			'itemCount', count(*) FILTER (WHERE type = 'item'),
+			'photoCount', count(*) FILTER (WHERE type = 'photo'),
+			'photoBytes', coalesce(sum(photo_bytes), 0),
+			'uploadedPhotoCount', count(*) FILTER (WHERE uploaded),
+			'uploadedPhotoBytes', coalesce(sum(photo_bytes) FILTER (WHERE uploaded), 0))`).Scan(&mismatches).Error)
+	require.Empty(tb, mismatches, "users.inventory_usage differs from a recount of the live records")
 }
