@@ -19,7 +19,8 @@ const (
 	errorKey  = "stowmap/error"
 )
 
-// MaxRequestDuration is the timeout of the slowest route, a photo transfer on a weak connection.
+// MaxRequestDuration is the timeout of the slowest requests: a photo transfer on a weak
+// connection, and a push that changes a unit of 100,000 items.
 const MaxRequestDuration = 2 * time.Minute
 
 type requestLimits struct {
@@ -31,7 +32,7 @@ var (
 	defaultLimits = requestLimits{bodyBytes: 64 << 10, timeout: 30 * time.Second}
 	// The binary sizes leave room for the envelope around a 1 MB batch and a 10 MB photo.
 	limitsByRoute = map[string]requestLimits{
-		pushRoute:  {bodyBytes: 1 << 20, timeout: defaultLimits.timeout},
+		pushRoute:  {bodyBytes: 1 << 20, timeout: MaxRequestDuration},
 		photoRoute: {bodyBytes: 10 << 20, timeout: MaxRequestDuration},
 	}
 )

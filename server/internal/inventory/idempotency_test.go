@@ -1,6 +1,7 @@
 package inventory_test
 
 import (
+	"context"
 	"slices"
 	"testing"
 
@@ -27,6 +28,18 @@ func TestRepeatedBatchReplaysItsFirstResponse(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, first, replay)
 	assert.Equal(t, "Lamp", s.phone.PullRecord(s.Item)["name"])
+}
+
+func TestBatchIsAppliedAfterTheDeviceDisconnects(t *testing.T) {
+	t.Parallel()
+	s := newScenario(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := s.Inventory.Push(ctx, s.phone.User.ID, s.phone.NewBatch(s.Item.Set("name", "Torch")))
+
+	require.NoError(t, err)
+	assert.Equal(t, "Torch", s.tablet.PullRecord(s.Item)["name"])
 }
 
 func TestReplayKeepsTheConflictStatus(t *testing.T) {

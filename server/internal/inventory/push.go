@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +13,9 @@ import (
 	"stowmap/server/internal/apperror"
 	"stowmap/server/internal/database"
 )
+
+// pushTimeout ends a push whose device may no longer be waiting.
+const pushTimeout = 2 * time.Minute
 
 // PushResponse answers a batch. It is already encoded, so that a replay is byte-identical.
 type PushResponse struct {
@@ -28,11 +32,16 @@ type PushBody struct {
 
 // Push applies a batch in one transaction. A batch that was applied before is not applied again,
 // and receives its first response.
+//
+// Push ignores the cancellation of ctx. A batch that takes longer than the app waits would
+// otherwise be rolled back on every attempt, and block the device's sync for good.
 func (s *Service) Push(ctx context.Context, userID uuid.UUID, batch Batch) (PushResponse, error) {
 	if err := batch.validate(); err != nil {
 		return PushResponse{}, err
 	}
 	edits := parseChanges(batch.Changes)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), pushTimeout)
+	defer cancel()
 
 	var response PushResponse
 	err := s.write(ctx, func(tx *gorm.DB, writes *writeSet) error {
