@@ -18,7 +18,7 @@ const EMPTY_LIST: readonly never[] = [];
 
 /** The children of one record, with caches that are filled on first read. */
 interface Branch {
-  children: Set<InventoryRecord>;
+  children: InventoryRecord[];
   sortedChildren: Partial<Record<RecordType, InventoryRecord[]>>;
   totals: Totals | undefined;
 }
@@ -44,27 +44,34 @@ export class InventoryIndex {
   private readonly records = new Map<string, InventoryRecord>();
   private readonly branches = new Map<string, Branch>();
 
-  setRecord(record: InventoryRecord): void {
-    this.removeRecord(record.id);
+  /** The index must hold no record with the same id. */
+  addRecord(record: InventoryRecord): void {
     this.records.set(record.id, record);
 
     const parentId = getParentId(record);
     let branch = this.branches.get(parentId);
     if (!branch) {
-      branch = { children: new Set(), sortedChildren: {}, totals: EMPTY_TOTALS };
+      branch = { children: [], sortedChildren: {}, totals: EMPTY_TOTALS };
       this.branches.set(parentId, branch);
     }
-    branch.children.add(record);
+    branch.children.push(record);
     this.invalidateCaches(branch, record);
   }
 
-  removeRecord(id: string): void {
-    const record = this.records.get(id);
-    const branch = record && this.branches.get(getParentId(record));
-    if (!record || !branch) return;
-    this.records.delete(id);
-    branch.children.delete(record);
-    this.invalidateCaches(branch, record);
+  /** Ignores unknown ids. Takes many at once, so that each parent's children are read only once. */
+  removeRecords(ids: readonly string[]): void {
+    const changedBranches = new Set<Branch>();
+    for (const id of ids) {
+      const record = this.records.get(id);
+      const branch = record && this.branches.get(getParentId(record));
+      if (!record || !branch) continue;
+      this.records.delete(id);
+      this.invalidateCaches(branch, record);
+      changedBranches.add(branch);
+    }
+    for (const branch of changedBranches) {
+      branch.children = branch.children.filter(({ id }) => this.records.has(id));
+    }
   }
 
   /** Returns a new object whose functions read the index's current state. */
@@ -182,8 +189,9 @@ function hasType<Type extends RecordType>(
   return record.type === type;
 }
 
+/** `records` must have distinct ids. */
 export function buildInventory(records: readonly InventoryRecord[]): Inventory {
   const index = new InventoryIndex();
-  for (const record of records) index.setRecord(record);
+  for (const record of records) index.addRecord(record);
   return index.createView();
 }

@@ -3,18 +3,17 @@ import type { Inventory } from '@/core/inventory';
 import { InventoryIndex } from '@/core/inventoryIndex';
 import { createSerialQueue } from '@/core/serialQueue';
 
+import { Bucket } from './bucket';
 import type { StoreDocument } from './documents';
 import { StorageError, type KeyValueStorage } from './keyValueStorage';
-import { isQueuedCreate, isUnsynced, resolveRecord, type RecordEntry } from './recordEntry';
+import { resolveRecord, type RecordEntry } from './recordEntry';
 import { getBucketIndex, readStoredData, writeStoredData, type StoredData } from './storageFormat';
 import { Transaction, type StoreReader } from './transaction';
 
 /** One account's records and documents, held in memory and written through to storage. */
 export class RecordStore implements StoreReader {
-  // Each entry is in exactly one of these three maps.
-  private readonly syncedEntries = new Map<string, RecordEntry>();
-  private readonly queuedCreates = new Map<string, RecordEntry>();
-  private readonly modifiedEntries = new Map<string, RecordEntry>();
+  private readonly bucketsByIndex = new Map<number, Bucket>();
+  private readonly documents = new Map<string, unknown>();
   private readonly index = new InventoryIndex();
   private readonly commitEmitter = createEmitter<readonly string[]>();
   private readonly runSerially = createSerialQueue();
@@ -28,9 +27,10 @@ export class RecordStore implements StoreReader {
 
   private constructor(
     private readonly storage: KeyValueStorage,
-    private readonly data: StoredData,
+    data: StoredData,
   ) {
-    data.buckets.forEach((bucket) => bucket.forEach((entry) => this.addEntry(entry)));
+    this.mergeStoredData(data);
+    data.buckets.forEach((entries) => entries.forEach((entry) => this.indexEntry(entry)));
   }
 
   /** Returns a new object after each commit that wrote an entry. */
@@ -40,29 +40,29 @@ export class RecordStore implements StoreReader {
   readonly subscribe = this.commitEmitter.subscribe;
 
   getEntry(id: string): RecordEntry | undefined {
-    return this.syncedEntries.get(id) ?? this.queuedCreates.get(id) ?? this.modifiedEntries.get(id);
+    return this.bucketsByIndex.get(getBucketIndex(id))?.getEntry(id);
   }
 
   listEntries(): RecordEntry[] {
-    return Array.from(this.data.buckets.values()).flat();
+    return this.listBuckets().flatMap((bucket) => bucket.entries);
   }
 
   /** Entries with a change that the server has not acknowledged, or with an open conflict. */
   listUnsyncedEntries(): RecordEntry[] {
-    return [...this.queuedCreates.values(), ...this.modifiedEntries.values()];
+    return this.listBuckets().flatMap((bucket) => bucket.unsyncedEntries);
   }
 
   countUnsyncedEntries(): number {
-    return this.queuedCreates.size + this.modifiedEntries.size;
+    return this.listBuckets().reduce((count, bucket) => count + bucket.unsyncedEntries.length, 0);
   }
 
   /** The unsynced entries except queued creates, which are all records of a signed-out user. */
   listModifiedEntries(): RecordEntry[] {
-    return Array.from(this.modifiedEntries.values());
+    return this.listBuckets().flatMap((bucket) => bucket.modifiedEntries);
   }
 
   getDocument<Value>({ key, defaultValue }: StoreDocument<Value>): Value {
-    return this.data.documents.has(key) ? (this.data.documents.get(key) as Value) : defaultValue;
+    return this.documents.has(key) ? (this.documents.get(key) as Value) : defaultValue;
   }
 
   /**
@@ -89,18 +89,15 @@ export class RecordStore implements StoreReader {
 
   private async persistTransaction({ entryWrites, documentWrites }: Transaction): Promise<void> {
     if (entryWrites.size === 0 && documentWrites.size === 0) return;
-    const buckets = this.buildChangedBuckets(entryWrites);
-    await writeStoredData(this.storage, { buckets, documents: documentWrites });
+    const data = { buckets: this.buildChangedBuckets(entryWrites), documents: documentWrites };
+    await writeStoredData(this.storage, data);
 
-    buckets.forEach((bucket, bucketIndex) => this.data.buckets.set(bucketIndex, bucket));
-    documentWrites.forEach((value, key) => this.data.documents.set(key, value));
-    entryWrites.forEach((entry, id) => {
-      this.removeEntry(id);
-      if (entry) this.addEntry(entry);
-    });
+    const changedIds = Array.from(entryWrites.keys());
+    this.mergeStoredData(data);
+    this.index.removeRecords(changedIds);
+    entryWrites.forEach((entry) => entry && this.indexEntry(entry));
     if (entryWrites.size > 0) this.inventory = this.index.createView();
-
-    this.commitEmitter.emit(Array.from(entryWrites.keys()));
+    this.commitEmitter.emit(changedIds);
   }
 
   private buildChangedBuckets(entryWrites: Transaction['entryWrites']): StoredData['buckets'] {
@@ -109,7 +106,7 @@ export class RecordStore implements StoreReader {
       const bucketIndex = getBucketIndex(id);
       let bucket = buckets.get(bucketIndex);
       if (!bucket) {
-        const storedEntries = this.data.buckets.get(bucketIndex) ?? [];
+        const storedEntries = this.bucketsByIndex.get(bucketIndex)?.entries ?? [];
         bucket = storedEntries.filter((storedEntry) => !entryWrites.has(storedEntry.id));
         buckets.set(bucketIndex, bucket);
       }
@@ -118,21 +115,17 @@ export class RecordStore implements StoreReader {
     return buckets;
   }
 
-  private addEntry(entry: RecordEntry): void {
-    this.selectEntryMap(entry).set(entry.id, entry);
+  private mergeStoredData({ buckets, documents }: StoredData): void {
+    buckets.forEach((entries, index) => this.bucketsByIndex.set(index, new Bucket(entries)));
+    documents.forEach((value, key) => this.documents.set(key, value));
+  }
+
+  private indexEntry(entry: RecordEntry): void {
     const record = resolveRecord(entry);
-    if (record) this.index.setRecord(record);
+    if (record) this.index.addRecord(record);
   }
 
-  private removeEntry(id: string): void {
-    const entry = this.getEntry(id);
-    if (!entry) return;
-    this.selectEntryMap(entry).delete(id);
-    this.index.removeRecord(id);
-  }
-
-  private selectEntryMap(entry: RecordEntry): Map<string, RecordEntry> {
-    if (!isUnsynced(entry)) return this.syncedEntries;
-    return isQueuedCreate(entry) ? this.queuedCreates : this.modifiedEntries;
+  private listBuckets(): Bucket[] {
+    return Array.from(this.bucketsByIndex.values());
   }
 }

@@ -69,17 +69,20 @@ test('cached totals equal a recount after any sequence of writes and reads', () 
       const inventory = index.createView();
       for (const { record, operation, parentIndex } of steps) {
         const deleted = operation === 'delete';
-        if (operation === 'remove') {
-          index.removeRecord(record.id);
-        } else if (operation === 'read') {
+        if (operation === 'read') {
           const totals = inventory.getTotals(record.id);
-          if (!inventory.getRecord(record.id)) continue;
-          expect(totals).toEqual(countRecords(inventory.listDescendants(record.id)));
-        } else if (record.type === 'unit') {
-          index.setRecord({ ...record, deleted });
+          if (inventory.getRecord(record.id)) {
+            expect(totals).toEqual(countRecords(inventory.listDescendants(record.id)));
+          }
+          continue;
+        }
+        index.removeRecords([record.id]);
+        if (operation === 'remove') continue;
+        if (record.type === 'unit') {
+          index.addRecord({ ...record, deleted });
         } else {
           const parents = records.filter(({ type }) => PARENT_TYPES[record.type].includes(type));
-          index.setRecord({
+          index.addRecord({
             ...record,
             deleted,
             parentId: parents[parentIndex % parents.length].id,

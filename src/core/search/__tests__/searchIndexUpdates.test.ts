@@ -71,8 +71,8 @@ test('equals a fresh index after any creates, renames, moves, deletes and remova
       const getInventory = () => records.createView();
       const index = new SearchIndex(getInventory);
       for (const { record, isRemoval, isSearchedAfter } of changes) {
-        if (isRemoval) records.removeRecord(record.id);
-        else records.setRecord(record);
+        records.removeRecords([record.id]);
+        if (!isRemoval) records.addRecord(record);
         index.invalidateRecords([record.id]);
         if (!isSearchedAfter) continue;
 
