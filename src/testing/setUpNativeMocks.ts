@@ -1,3 +1,4 @@
+import './loadBytesWithoutBuffer';
 import 'react-native-gesture-handler/jestSetup';
 
 import { setCameraPermission } from './fakeCamera';

@@ -1,5 +1,3 @@
-import '@/testing/loadBytesWithoutBuffer';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createArchive, records as backupRecords } from '@/services/backup/__tests__/backupHelpers';
