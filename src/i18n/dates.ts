@@ -8,10 +8,6 @@ export function formatDay(isoDate: string): string {
   return date.format('MMM D, YYYY');
 }
 
-export function formatTime(isoDate: string): string {
-  return dayjs(isoDate).format('h:mm A');
-}
-
 export function formatDateTime(isoDate: string): string {
-  return `${formatDay(isoDate)}, ${formatTime(isoDate)}`;
+  return `${formatDay(isoDate)}, ${dayjs(isoDate).format('h:mm A')}`;
 }

@@ -19,6 +19,7 @@ import {
   Chip,
   ChipGroup,
   EmptyState,
+  LiveText,
   Screen,
   showToast,
 } from '@/ui/components';
@@ -80,9 +81,9 @@ function ConflictReview(): ReactElement {
       layout="fixed"
       footer={
         <BottomBar>
-          <AppText variant="secondary" aria-live="polite">
+          <LiveText variant="secondary">
             {conflictText.chosenCount(choices.length, cards.length)}
-          </AppText>
+          </LiveText>
           <Button
             label={conflictText.apply}
             isDisabled={choices.length < cards.length}

@@ -7,7 +7,7 @@ import { formatNumber } from '@/i18n/counts';
 import { formatDateTime } from '@/i18n/dates';
 import { describeErrorCode } from '@/i18n/errors';
 import { syncText, unsyncedText } from '@/i18n/sync';
-import { AppText, BottomBar, Button, ListRow, RowGroup, Screen } from '@/ui/components';
+import { BottomBar, Button, ListRow, LiveText, RowGroup, Screen } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 
 import { AccountGuard } from './AccountGuard';
@@ -53,10 +53,10 @@ function SyncStatusContent(): ReactElement {
         </BottomBar>
       }
     >
-      <RowGroup aria-live="polite">
+      <RowGroup>
         <ListRow
           icon={STATUS_APPEARANCE[status].icon}
-          title={<AppText variant="heading">{syncText.headings[status]}</AppText>}
+          title={<LiveText variant="heading">{syncText.headings[status]}</LiveText>}
           subtitle={[cause, syncText.messages[status]].filter(Boolean).join(' ')}
         />
       </RowGroup>
