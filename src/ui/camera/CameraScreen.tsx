@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { LabelResolution } from '@/core/labels/labelLink';
 import { cameraText } from '@/i18n/scan';
-import { Banner, IconButton, Screen, type Action } from '@/ui/components';
+import { Banner, IconButton, Screen, useBottomBarRegistration, type Action } from '@/ui/components';
 import { ColorSchemeOverride, darkColors, radii, spacing } from '@/ui/theme';
 
 import { CameraOverlay } from './CameraOverlay';
@@ -52,6 +52,7 @@ export function CameraScreen({
   const { handleBarcode, handleCameraStart } = useScanHandler((resolution) => {
     if (!isScanPaused) onScan(resolution);
   });
+  const registerControlsLayout = useBottomBarRegistration();
   const status = hasFailed ? 'failed' : permissionStatus;
 
   return (
@@ -105,6 +106,7 @@ export function CameraScreen({
           )}
         </View>
         <ScrollView
+          onLayout={registerControlsLayout}
           style={styles.controls}
           contentContainerStyle={styles.controlsContent}
           alwaysBounceVertical={false}

@@ -1,11 +1,10 @@
 import * as Haptics from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ComponentProps } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { LabelProblem } from '@/core/labels/labelLink';
 import { describeLabelProblem } from '@/i18n/scan';
-import type { Banner } from '@/ui/components';
+import { announceMessage, type Banner } from '@/ui/components';
 
 const NOTICE_DURATION_MS = 10_000;
 
@@ -25,9 +24,7 @@ export function useScanFeedback(): ScanFeedback {
   const [notice, setNotice] = useState<CameraNotice>();
 
   useEffect(() => {
-    if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.title ?? notice.message);
-    if (notice.tone === 'danger') return;
+    if (!notice || notice.tone === 'danger') return;
     const timer = setTimeout(() => setNotice(undefined), NOTICE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [notice]);
@@ -36,6 +33,8 @@ export function useScanFeedback(): ScanFeedback {
     notice,
     reportSuccess(message) {
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      // A `Banner` announces only warnings and failures.
+      if (message !== undefined) announceMessage(message);
       setNotice(message === undefined ? undefined : { icon: CircleCheck, message });
     },
     reportLabelProblem(problem) {

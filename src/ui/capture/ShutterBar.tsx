@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useInventory } from '@/hooks/useInventory';
 import { captureText } from '@/i18n/capture';
 import { commonText } from '@/i18n/common';
-import { AppText, Button } from '@/ui/components';
+import { Button, LiveText } from '@/ui/components';
 import { PhotoThumbnail } from '@/ui/records';
 import {
   createThemedStyles,
@@ -38,9 +38,7 @@ export function ShutterBar({
     <View style={styles.bar}>
       <View style={styles.start}>
         <PhotoThumbnail photoId={lastPhoto?.id} size={MIN_TOUCH_TARGET} />
-        <AppText variant="caption" aria-live="polite">
-          {captureText.addedCount(itemIds.length)}
-        </AppText>
+        <LiveText variant="caption">{captureText.addedCount(itemIds.length)}</LiveText>
       </View>
       <Pressable
         role="button"

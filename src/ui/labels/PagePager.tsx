@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { SheetFormat } from '@/core/labels/sheetFormats';
 import type { PositionedLabel } from '@/core/labels/sheetLayout';
 import { labelsText } from '@/i18n/labels';
-import { AppText, IconButton } from '@/ui/components';
+import { IconButton, LiveText } from '@/ui/components';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/ui/theme';
 
 import { PagePreview } from './PagePreview';
@@ -60,9 +60,9 @@ export function PagePager({
           />
         )}
       </View>
-      <AppText variant="caption" color="textPrimary" aria-live="polite">
+      <LiveText variant="caption" color="textPrimary">
         {labelsText.pageNumber(pageIndex + 1, pages.length)}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

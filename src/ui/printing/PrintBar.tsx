@@ -7,8 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { printingText } from '@/i18n/printing';
 import type { PrintJob } from '@/services/device/deviceServices';
 import { TEMPORARY_DIRECTORY } from '@/services/files/fileStore';
-import { Button, showToast } from '@/ui/components';
-import { TaskBar } from '@/ui/components/TaskBar';
+import { Button, showToast, TaskBar } from '@/ui/components';
 import { showError } from '@/ui/feedback';
 import { useCancellableTask } from '@/ui/hooks/useCancellableTask';
 

@@ -7,7 +7,7 @@ import { useInventory } from '@/hooks/useInventory';
 import { useRepositories } from '@/hooks/useRepositories';
 import { selectionText } from '@/i18n/records';
 import { searchText } from '@/i18n/search';
-import { GroupedRow, listContentStyle, SectionHeading } from '@/ui/components';
+import { GroupedRow, listContentStyle, SectionHeading, useAnnouncement } from '@/ui/components';
 import type { Selection } from '@/ui/records';
 import { MIN_TOUCH_TARGET } from '@/ui/theme';
 
@@ -40,6 +40,10 @@ export function SearchResultList({
     !selection.isActive &&
     rows.some(({ record }) => record.type !== 'area' && access.canEdit(record.id));
   const selectAction = { label: selectionText.select, onPress: () => selection.selectIds([]) };
+  const countText = isApproximate
+    ? searchText.approximateCount(totalCount)
+    : searchText.resultCount(totalCount, itemCount);
+  useAnnouncement(countText);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -58,15 +62,8 @@ export function SearchResultList({
       contentContainerStyle={listContentStyle}
       onEndReached={onEndReached}
       ListHeaderComponent={
-        <View aria-live="polite" style={styles.header}>
-          <SectionHeading
-            title={
-              isApproximate
-                ? searchText.approximateCount(totalCount)
-                : searchText.resultCount(totalCount, itemCount)
-            }
-            action={canStartSelection ? selectAction : undefined}
-          />
+        <View style={styles.header}>
+          <SectionHeading title={countText} action={canStartSelection ? selectAction : undefined} />
         </View>
       }
       renderItem={({ item: row, index }) => (
