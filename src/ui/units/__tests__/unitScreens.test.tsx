@@ -1,3 +1,5 @@
+import '@/testing/loadBytesWithoutBuffer';
+
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildGrant } from '@/testing/createTestRepositories';
