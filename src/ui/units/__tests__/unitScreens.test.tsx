@@ -1,5 +1,3 @@
-import '@/testing/loadBytesWithoutBuffer';
-
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildGrant } from '@/testing/createTestRepositories';
