@@ -34,6 +34,7 @@ export function findWaitingDeleteIds(
   reader: StoreReader,
   outboxEntries: readonly RecordEntry[],
 ): Set<string> {
+  if (!outboxEntries.some((entry) => entry.pendingDelete)) return new Set();
   const sourceIds = outboxEntries
     .filter((entry) => entry.server)
     .flatMap((entry) => listMoveSourceIds(reader, entry));
