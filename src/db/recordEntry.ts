@@ -86,7 +86,7 @@ export function resolveRecord(entry: RecordEntry): InventoryRecord | undefined {
     ...server,
     ...inFlight?.values,
     ...pending?.values,
-    ...getConflictingValues(entry),
+    ...(conflicts && getConflictingValues(entry)),
   };
   if (pendingDelete) values.deleted = true;
   return values as unknown as InventoryRecord;

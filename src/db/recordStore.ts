@@ -7,12 +7,20 @@ import { Bucket } from './bucket';
 import type { StoreDocument } from './documents';
 import { StorageError, type KeyValueStorage } from './keyValueStorage';
 import { resolveRecord, type RecordEntry } from './recordEntry';
-import { getBucketIndex, readStoredData, writeStoredData, type StoredData } from './storageFormat';
+import {
+  BUCKET_COUNT,
+  getBucketIndex,
+  readStoredData,
+  writeStoredData,
+  type StoredData,
+} from './storageFormat';
 import { Transaction, type StoreReader } from './transaction';
+
+const EMPTY_BUCKET = new Bucket([]);
 
 /** One account's records and documents, held in memory and written through to storage. */
 export class RecordStore implements StoreReader {
-  private readonly bucketsByIndex = new Map<number, Bucket>();
+  private readonly buckets = Array.from({ length: BUCKET_COUNT }, () => EMPTY_BUCKET);
   private readonly documents = new Map<string, unknown>();
   private readonly index = new InventoryIndex();
   private readonly commitEmitter = createEmitter<readonly string[]>();
@@ -40,25 +48,25 @@ export class RecordStore implements StoreReader {
   readonly subscribe = this.commitEmitter.subscribe;
 
   getEntry(id: string): RecordEntry | undefined {
-    return this.bucketsByIndex.get(getBucketIndex(id))?.getEntry(id);
+    return this.buckets[getBucketIndex(id)]?.getEntry(id);
   }
 
   listEntries(): RecordEntry[] {
-    return this.listBuckets().flatMap((bucket) => bucket.entries);
+    return this.buckets.flatMap((bucket) => bucket.entries);
   }
 
   /** Entries with a change that the server has not acknowledged, or with an open conflict. */
   listUnsyncedEntries(): RecordEntry[] {
-    return this.listBuckets().flatMap((bucket) => bucket.unsyncedEntries);
+    return this.buckets.flatMap((bucket) => bucket.unsyncedEntries);
   }
 
   countUnsyncedEntries(): number {
-    return this.listBuckets().reduce((count, bucket) => count + bucket.unsyncedEntries.length, 0);
+    return this.buckets.reduce((count, bucket) => count + bucket.unsyncedEntries.length, 0);
   }
 
   /** The unsynced entries except queued creates, which are all records of a signed-out user. */
   listModifiedEntries(): RecordEntry[] {
-    return this.listBuckets().flatMap((bucket) => bucket.modifiedEntries);
+    return this.buckets.flatMap((bucket) => bucket.modifiedEntries);
   }
 
   getDocument<Value>({ key, defaultValue }: StoreDocument<Value>): Value {
@@ -106,7 +114,7 @@ export class RecordStore implements StoreReader {
       const bucketIndex = getBucketIndex(id);
       let bucket = buckets.get(bucketIndex);
       if (!bucket) {
-        const storedEntries = this.bucketsByIndex.get(bucketIndex)?.entries ?? [];
+        const storedEntries = this.buckets[bucketIndex]?.entries ?? [];
         bucket = storedEntries.filter((storedEntry) => !entryWrites.has(storedEntry.id));
         buckets.set(bucketIndex, bucket);
       }
@@ -116,16 +124,12 @@ export class RecordStore implements StoreReader {
   }
 
   private mergeStoredData({ buckets, documents }: StoredData): void {
-    buckets.forEach((entries, index) => this.bucketsByIndex.set(index, new Bucket(entries)));
+    buckets.forEach((entries, index) => (this.buckets[index] = new Bucket(entries)));
     documents.forEach((value, key) => this.documents.set(key, value));
   }
 
   private indexEntry(entry: RecordEntry): void {
     const record = resolveRecord(entry);
     if (record) this.index.addRecord(record);
-  }
-
-  private listBuckets(): Bucket[] {
-    return Array.from(this.bucketsByIndex.values());
   }
 }

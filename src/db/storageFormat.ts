@@ -64,7 +64,11 @@ function parseValues(values: Record<string, string | null>): StoredData {
       data.documents.set(key.slice(DOCUMENT_KEY_PREFIX.length), value);
     } else if (key.startsWith(BUCKET_KEY_PREFIX)) {
       if (!isBucket(value)) throw new Error(`${key} is not an array of record entries`);
-      data.buckets.set(Number(key.slice(BUCKET_KEY_PREFIX.length)), value);
+      const bucketIndex = Number(key.slice(BUCKET_KEY_PREFIX.length));
+      if (value[0] && getBucketIndex(value[0].id) !== bucketIndex) {
+        throw new Error(`${key} holds record ${value[0].id} of another bucket`);
+      }
+      data.buckets.set(bucketIndex, value);
     }
   }
   return data;

@@ -103,6 +103,7 @@ test.each([
   { code: 'newer_format', values: { formatVersion: '2', 'bucket:1': 'binary' } },
   { code: 'unreadable', values: { formatVersion: '1', 'bucket:1': '[{"id":' } },
   { code: 'unreadable', values: { formatVersion: '1', 'bucket:1': '[null]' } },
+  { code: 'unreadable', values: { formatVersion: '1', 'bucket:1': '[{"id":"a"}]' } },
   { code: 'unreadable', values: { 'bucket:1': '[]' } },
 ])('reports $code for $values and writes nothing', async ({ code, values }) => {
   const storage = new MemoryStorage(values);
