@@ -57,7 +57,6 @@ export async function writeBackupArchive(
     await reportProgress(index / photos.length);
     const bytes = await readPhoto(photo);
     photo.bytes = bytes.length;
-    photoChecksums[photo.id] = crc32(bytes);
     return bytes;
   }
 
@@ -71,6 +70,7 @@ export async function writeBackupArchive(
   const photoEntries = photos.map((photo, index) => ({
     path: getPhotoPath(photo.id),
     readBytes: () => readPhotoEntry(photo, index),
+    onWritten: (checksum: number) => (photoChecksums[photo.id] = checksum),
   }));
   let byteCount = 0;
   // The manifest comes last because it holds the photos' checksums.

@@ -4,6 +4,15 @@ interface ZipEntrySource {
   path: string;
   /** Called when every earlier entry has been written. */
   readBytes: () => Promise<Uint8Array>;
+  /** Receives the CRC-32 that the archive records for the entry. */
+  onWritten?: (checksum: number) => void;
+}
+
+/** The offset of the CRC-32 field in a ZIP local file header. */
+const CHECKSUM_OFFSET = 14;
+
+function readChecksum({ buffer, byteOffset }: Uint8Array): number {
+  return new DataView(buffer, byteOffset).getUint32(CHECKSUM_OFFSET, true);
 }
 
 /**
@@ -12,8 +21,8 @@ interface ZipEntrySource {
  * jszip needs every entry before it starts and keeps each one's content. So each entry is added as
  * a pending promise, and removed from the archive once the stream exists, which leaves the stream
  * with the only reference. A promise is resolved after the previous entry has been emitted. That
- * the stream outlives `remove` and emits an entry in one synchronous run is undocumented, which is
- * why package.json pins jszip's version.
+ * the stream outlives `remove` and emits an entry in one synchronous run, with its header as the
+ * first chunk, is undocumented, which is why package.json pins jszip's version.
  */
 export async function writeZip(
   entries: readonly ZipEntrySource[],
@@ -42,7 +51,9 @@ export async function writeZip(
     const emission = new Promise<void>((resolve) => (notifyEmitted = resolve));
     contentResolvers.shift()?.(await entry.readBytes());
     await Promise.race([emission, completion]);
+    const [fileHeader] = chunks;
     chunks.splice(0).forEach((chunk) => writeChunk(chunk));
+    if (fileHeader) entry.onWritten?.(readChecksum(fileHeader));
   }
   await completion;
 }

@@ -42,3 +42,12 @@ test('releases the content of written entries', async () => {
 
   expect(retainedCount).toBeLessThanOrEqual(1);
 });
+
+test('reports the CRC-32 of an entry', async () => {
+  const onWritten = jest.fn();
+  const entry = { path: 'a.jpg', readBytes: async () => Buffer.from('123456789'), onWritten };
+
+  await writeZip([entry], () => {});
+
+  expect(onWritten).toHaveBeenCalledWith(0xcbf43926);
+});
