@@ -1,3 +1,5 @@
+import { normalizeNumberText } from './numberInput';
+
 /** Values are stored in hundredths of the currency of the user's region. */
 const CENTS_PER_UNIT = 100;
 
@@ -20,7 +22,7 @@ const AMBIGUOUS_AMOUNT_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
  * for blank, negative or ambiguous text and for fractions of a cent. Applies no upper limit.
  */
 export function parseMoney(text: string): number | undefined {
-  const amountText = text.trim().replace(CURRENCY_AFFIX_PATTERN, '');
+  const amountText = normalizeNumberText(text).replace(CURRENCY_AFFIX_PATTERN, '');
   if (AMBIGUOUS_AMOUNT_PATTERN.test(amountText)) return undefined;
 
   const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(amountText)).find(Boolean);

@@ -7,7 +7,8 @@ export interface TagInput {
   text: string;
 }
 
-const TAG_SEPARATOR = /[,;]/;
+/** Commas and semicolons, including those of Chinese, Japanese and Arabic keyboards. */
+const TAG_SEPARATOR = /[,;，；、\u060c\u061b]/;
 
 /** Includes the typed text, so that saving a form never drops it. */
 export function resolveTags({ tags, text }: TagInput): string[] {

@@ -15,3 +15,7 @@ test('suggests known tags that contain the typed text, ignoring accents', () => 
 test('does not suggest a tag that is already added', () => {
   expect(suggestTags(['fragile', 'outdoor'], { tags: ['Fragile'], text: '' })).toEqual(['outdoor']);
 });
+
+test('splits typed text at the commas of other scripts', () => {
+  expect(resolveTags({ tags: [], text: '冬，衣服、箱' })).toEqual(['冬', '衣服', '箱']);
+});
