@@ -26,6 +26,7 @@ export const REJECTION_TEXT: Record<RejectionReason, string> = {
   missing_name: 'No item name',
   not_an_item: 'A heading, location or total, not an item',
   extra_cells: 'More cells than columns. Put text with commas in quotation marks',
+  stray_quote: 'A quotation mark is out of place. Remove it, or write it twice inside quoted text',
   invalid_quantity: 'The quantity must be a whole number, 0 or more',
   ambiguous_quantity: 'The quantity can be read two ways. Write it without a comma or point',
   quantity_too_large: `The quantity is over ${formatNumber(LIMITS.quantity)}`,
@@ -51,8 +52,10 @@ export function describeCsvProblem(problem: CsvProblem): string {
       return 'This looks like an Excel or Numbers workbook, or a ZIP file. Open your spreadsheet, save or export it as CSV, and choose that file.';
     case 'not_text':
       return 'This looks like a picture or a document, not a CSV file. Save your list as CSV in a spreadsheet app, and choose that file.';
+    case 'invalid_encoding':
+      return 'Some letters in this file are damaged or in another encoding. Open it in a spreadsheet app, check the letters, save it as “CSV UTF-8”, and choose that file.';
     case 'unclosed_quote':
-      return `A quotation mark on line ${problem.lineNumber} is never closed. Fix that line and choose the file again.`;
+      return `A quotation mark on line ${problem.lineNumber} is out of place or never closed. Fix that line and choose the file again.`;
     case 'row_too_long':
       return `Line ${problem.lineNumber} is too long. Look for a quotation mark that is never closed, or notes over ${formatCount(LIMITS.notesLength, 'character')}.`;
   }

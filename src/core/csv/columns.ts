@@ -30,8 +30,16 @@ export interface ColumnMatching {
 const SAMPLE_COUNT = 20;
 /** Fields that combine several columns. Any other field reads one column. */
 const COMBINING_FIELDS: readonly ImportField[] = ['location', 'tags', 'notes'];
-const UNIT_OF_MEASURE =
-  /^(?:pc|pce|piece|ea|each|unit|item|count|ct|stk|stück|pk|pkg|pack|packet|package|box|boxe|bag|bottle|can|jar|tin|case|carton|roll|set|pair|dozen|sheet|tube|g|gram|kg|lb|pound|oz|ounce|ml|l|liter|litre|gal|gallon|m|cm|meter|metre|ft|feet|yard)s?\.?$/i;
+const UNITS_OF_MEASURE = [
+  'pc|pce|piece|ea|each|unit|item|count|ct|no|stk|stück|set|kit|lot|pair|pr|dozen|doz',
+  'pk|pkg|pkt|pack|packet|package|box|bx|bag|sack|case|carton|bundle|bunch|pallet',
+  'bottle|btl|can|jar|tin|tube|roll|spool|sheet|ream',
+  'mg|g|gram|kg|kilogram|lb|pound|oz|ounce',
+  'ml|l|ltr|liter|litre|tsp|tbsp|cup|pint|qt|quart|gal|gallon',
+  'mm|cm|m|meter|metre|in|inch|ft|foot|feet|yd|yard',
+];
+const UNIT_OF_MEASURE = new RegExp(`^(?:${UNITS_OF_MEASURE.join('|')})(?:e?s)?\\.?$`, 'i');
+const MONEY_MARKER = /[$€£]|\b(?:usd|eur|gbp)\b|\d[.,]\d\d$/i;
 const IDENTIFIER = /^#?\d+\.?$/;
 
 /** Leaves out columns that have neither a header nor a value. */
@@ -62,9 +70,15 @@ function isUnitOfMeasureColumn({ headerKey, samples }: CsvColumn): boolean {
   return headerKey === 'unit' && samples.some((text) => UNIT_OF_MEASURE.test(text));
 }
 
-function isImplicitQuantityColumn({ headerKey, samples }: CsvColumn): boolean {
+function isMoneyAmountColumn({ header, headerKey, samples }: CsvColumn): boolean {
+  return headerKey === 'amount' && [header, ...samples].some((text) => MONEY_MARKER.test(text));
+}
+
+function isImplicitQuantityColumn(column: CsvColumn): boolean {
+  const { headerKey, samples } = column;
+  if (!POSSIBLE_QUANTITY_PATTERN.test(headerKey) || isMoneyAmountColumn(column)) return false;
   const wholeNumbers = samples.filter((text) => typeof parseQuantityCell(text) === 'number');
-  return POSSIBLE_QUANTITY_PATTERN.test(headerKey) && wholeNumbers.length > samples.length / 2;
+  return wholeNumbers.length >= samples.length / 2;
 }
 
 function findFieldColumns(field: ImportField, columns: readonly CsvColumn[]): CsvColumn[] {
@@ -73,11 +87,11 @@ function findFieldColumns(field: ImportField, columns: readonly CsvColumn[]): Cs
     .filter((matches) => matches.length > 0);
   if (field === 'quantity') matchesByKind.push(columns.filter(isImplicitQuantityColumn));
 
-  const matches =
-    matchesByKind.find((kind) => kind.some((column) => hasPlausibleValues(field, column))) ??
-    matchesByKind[0] ??
-    [];
-  return COMBINING_FIELDS.includes(field) ? matches : matches.slice(0, 1);
+  const isPlausible = (column: CsvColumn): boolean => hasPlausibleValues(field, column);
+  const matches = matchesByKind.find((kind) => kind.some(isPlausible)) ?? matchesByKind[0] ?? [];
+  if (COMBINING_FIELDS.includes(field)) return matches;
+  const bestMatch = matches.find(isPlausible) ?? matches[0];
+  return bestMatch ? [bestMatch] : [];
 }
 
 /** Matches each column of `table` to the field that its header and values suggest. */
@@ -89,7 +103,8 @@ export function guessMatching(table: CsvTable): ColumnMatching {
 
   for (const field of IMPORT_FIELDS) {
     // Beside a room, "Location" may be the building or the shelf, so the user decides.
-    if (field === 'location' && columns.some((column) => column.field === 'area')) continue;
+    const hasAreas = columns.some((column) => column.field === 'area' && column.samples.length > 0);
+    if (field === 'location' && hasAreas) continue;
     const unmatchedColumns = candidates.filter((column) => column.field === undefined);
     for (const column of findFieldColumns(field, unmatchedColumns)) column.field = field;
   }

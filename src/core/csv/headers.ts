@@ -17,10 +17,12 @@ export const IMPORT_FIELDS = [
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 const DELIMITER = /[,;|\t]/;
+/** Text in parentheses, unless it changes the meaning as in "Quantity (min)" or "Price (total)". */
+const REMARK = /\((?!(?:min|minimum|max|maximum|total|sold|ordered|needed|reorder)\.?\))[^()]*\)/g;
 
 const ITEM = '(?:item|product|asset|entry|article|object|thing|part|tool|equipment)s?';
 const CONTAINER = '(?:(?:storage|moving) )?(?:box|container|bin|tote|carton|crate|tub)';
-const QUANTITY = '(?:quantity|quantities|qty|qnty|count)';
+const QUANTITY = '(?:quantity|quantities|quant|qty|qnty|count)';
 const PRICE = '(?:value|price|cost|worth|valuation)';
 const CURRENCY = '(?:(?:in )?(?:usd|eur|euros?|gbp|cad|aud|chf))?';
 
@@ -30,7 +32,8 @@ const CURRENCY = '(?:(?:in )?(?:usd|eur|euros?|gbp|cad|aud|chf))?';
  */
 export function normalizeHeader(header: string): string {
   return foldText(header.trim())
-    .replace(/^hb\.|\([^()]*\)/g, '')
+    .replace(/^hb\./, '')
+    .replace(REMARK, '')
     .replaceAll('#', 'number')
     .replace(/[^a-zа-я0-9,;|\t]/g, '');
 }
@@ -64,7 +67,8 @@ export const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {
   ),
   quantity: compilePatterns(
     `(?:${ITEM} )?${QUANTITY}|${joinTranslations('quantity')}`,
-    `(?:total|current|stock|on hand) ${QUANTITY}|${QUANTITY} (?:on hand|in stock|owned|total)`,
+    `(?:total|current|(?:in )?stock|inventory|on hand) ${QUANTITY}`,
+    `(?:${QUANTITY}|units) (?:on hand|in stock|in ${CONTAINER}|owned|stored|packed|total)`,
     `(?:number|no) of (?:${ITEM}|pieces|units)|how many|available ${QUANTITY}|${QUANTITY} available`,
   ),
   unit: compilePatterns(
@@ -104,7 +108,7 @@ export const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {
 
 /** Normalized headers that name the quantity only above whole numbers. */
 export const POSSIBLE_QUANTITY_PATTERN = compilePattern(
-  `amount|amt|pieces|pcs|units|(?:in |current )?stock(?: level)?|on hand|${joinTranslations('stock')}`,
+  `amount|amt|pieces|pcs|units|(?:in |current )?stock(?: level| on hand)?|on hand|inventory|copies|${joinTranslations('stock')}`,
 );
 
 /** Returns the field that `header` names when it is read without the other columns. */

@@ -34,6 +34,7 @@ export type RejectionReason =
   | 'missing_name'
   | 'not_an_item'
   | 'extra_cells'
+  | 'stray_quote'
   | 'name_too_long'
   | 'location_too_long'
   | 'label_too_long'
@@ -142,7 +143,8 @@ export function createRowReader(
   }
 
   return (csvRow) => {
-    const { lineNumber, cells } = csvRow;
+    const { lineNumber, cells, hasStrayQuote } = csvRow;
+    if (hasStrayQuote) return 'stray_quote';
     // Text beyond the header means that an unquoted delimiter shifted the row's cells.
     if (cells.length > columnCount && cells.slice(columnCount).join('').trim() !== '') {
       return 'extra_cells';

@@ -7,6 +7,8 @@ export interface CsvRow {
   /** The line of the file on which the row starts, counted from 1. */
   lineNumber: number;
   cells: string[];
+  /** A quotation mark that is out of place may have merged several cells into one. */
+  hasStrayQuote: boolean;
 }
 
 type ParsedChunk = Papa.ParseResult<string[]>;
@@ -61,19 +63,23 @@ export async function readRows(
 
   await parseInChunks(text, delimiter, async ({ data, errors, meta }) => {
     if (data.length === 0) throw new CsvError({ code: 'row_too_long', lineNumber });
-    const malformedIndexes = new Set(errors.map((error) => error.row));
+    const errorCodesByIndex = new Map(errors.map((error) => [error.row, error.code]));
 
     data.forEach((cells, index) => {
       const rowText = cells.join('');
       const lineBreakCount = countLineBreaks(rowText);
+      const errorCode = errorCodesByIndex.get(index);
       // A stray quote that runs past the end of its line has merged other rows into this one.
-      if (lineBreakCount > 0 && malformedIndexes.has(index)) {
+      if (errorCode === 'MissingQuotes' || (errorCode && lineBreakCount > 0)) {
         throw new CsvError({ code: 'unclosed_quote', lineNumber });
       }
       if (cells.length > MAX_COLUMN_COUNT && cells.splice(MAX_COLUMN_COUNT).some(hasText)) {
         throw new CsvError({ code: 'too_many_columns' });
       }
-      if (hasText(rowText)) rows.push({ lineNumber, cells });
+      const hasStrayQuote =
+        errorCode !== undefined &&
+        cells.some((cell) => cell.includes('"') && cell.includes(delimiter));
+      if (hasText(rowText)) rows.push({ lineNumber, cells, hasStrayQuote });
       lineNumber += lineBreakCount + 1;
     });
 

@@ -14,7 +14,10 @@ interface SourceFormat {
 /** A slash separates only between spaces, so "N/A" and "Shelf w/ tools" stay whole. */
 const SPACED_PATH_SEPARATOR = / [/\\] |-?>|›/;
 const HOMEBOX_HEADER = /^\s*hb\./i;
-const TOTAL_LABEL = /^\s*(?:(?:grand )?total[es]?|totaal|summe|gesamt|razem|итого):?\s*$/i;
+const TOTAL_LABEL =
+  /^(?:(?:grand |sub[- ]?)?total[es]?(?: items| value)?|totaal|summe|gesamt|razem|итого):?$/i;
+/** The line under the header of a Markdown or plain-text table. */
+const HORIZONTAL_RULE = /^[-=: ]{3,}$/;
 
 function splitPlainTags(text: string): string[] {
   return text.split(text.includes(';') ? ';' : /[,|\n]/);
@@ -29,18 +32,19 @@ export function isStowmapExport(table: CsvTable): boolean {
   return ['unit', 'area', 'containerlabel', 'item'].every((key) => keys.includes(key));
 }
 
-/** A sheet's last row is its sum when the first text in it is "Total". */
-function findTotalRow({ rows }: CsvTable): CsvRow | undefined {
-  const lastRow = rows[rows.length - 1];
-  const firstText = lastRow?.cells.find((cell) => cell.trim() !== '') ?? '';
-  return TOTAL_LABEL.test(firstText) ? lastRow : undefined;
+function isTotalOrRule({ cells }: CsvRow): boolean {
+  const firstText = cells.find((cell) => cell.trim() !== '')?.trim() ?? '';
+  return TOTAL_LABEL.test(firstText) || HORIZONTAL_RULE.test(cells.join(''));
 }
 
 export function detectSourceFormat(table: CsvTable): SourceFormat {
   const headerCells = table.header?.cells ?? [];
   const keys = listHeaderKeys(table);
+  // Trimming also removes the byte order mark that concatenated files have before each header.
+  const headers = headerCells.map((header) => header.trim());
   const isRepeatedHeader = ({ cells }: CsvRow): boolean =>
-    cells[0] === headerCells[0] && headerCells.every((header, index) => cells[index] === header);
+    cells[0]?.trim() === headers[0] &&
+    headers.every((header, index) => cells[index]?.trim() === header);
 
   if (isStowmapExport(table)) {
     return {
@@ -59,13 +63,12 @@ export function detectSourceFormat(table: CsvTable): SourceFormat {
     };
   }
 
-  const totalRow = findTotalRow(table);
   const entryTypeIndex = keys.indexOf('entrytype');
   const isSortlyFolder = ({ cells }: CsvRow): boolean =>
     entryTypeIndex >= 0 && cells[entryTypeIndex]?.trim().toLowerCase() === 'folder';
   return {
     splitTags: splitPlainTags,
     pathSeparator: SPACED_PATH_SEPARATOR,
-    isItemRow: (row) => row !== totalRow && !isRepeatedHeader(row) && !isSortlyFolder(row),
+    isItemRow: (row) => !isTotalOrRule(row) && !isRepeatedHeader(row) && !isSortlyFolder(row),
   };
 }

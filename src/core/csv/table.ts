@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { LIMITS } from '../limits';
 import { ignoreProgress, type ReportProgress } from '../progress';
 import { CsvError } from './csvError';
-import { recognizeHeader } from './headers';
+import { MAX_TITLE_ROW_COUNT, scoreHeaderRows } from './headerRow';
 import { readRows, type CsvRow } from './rows';
 
 export interface CsvTable {
@@ -17,11 +17,7 @@ export interface CsvTable {
 const DELIMITERS = ['\t', '|', ';', ','];
 /** Excel's `sep=;` line, which a later save may have quoted or padded. */
 const DELIMITER_DECLARATION = /^"?sep=([^\n"])"?[,;\t ]*(?=\n)/i;
-const MAX_TITLE_ROW_COUNT = 20;
 const SAMPLE_LENGTH = 8 * 1024;
-const MAX_HEADER_LENGTH = 60;
-const NAME_COLUMN_SCORE = 2;
-const NUMBER_EXCEPT_YEAR = /^(?!20\d\d$)\d+(?:[.,]\d+)?$/;
 
 /** Converts CRLF, CR and CRCRLF to LF. On Hermes the pattern is too slow to run on every file. */
 function normalizeLineEndings(fileText: string): string {
@@ -32,19 +28,6 @@ function normalizeLineEndings(fileText: string): string {
 /** Text that was copied from a chat can be inside a Markdown code fence. Line numbers are kept. */
 function removeCodeFence(text: string): string {
   return text.startsWith('```') ? text.replace(/^```.*|```\s*$/g, '') : text;
-}
-
-/**
- * A header names the item or two other fields. It holds no number except a year, which tells it from
- * a row such as "Hammer, Tools, 2". Any other row scores 0.
- */
-function scoreHeader(cells: readonly string[]): number {
-  if (cells.some((cell) => NUMBER_EXCEPT_YEAR.test(cell))) return 0;
-  const candidates = cells.filter((cell) => cell !== '' && cell.length <= MAX_HEADER_LENGTH);
-  const fields = new Set(candidates.map(recognizeHeader));
-  fields.delete(undefined);
-  if (fields.has('name')) return fields.size + NAME_COLUMN_SCORE;
-  return fields.size > 1 ? fields.size : 0;
 }
 
 /** The index of the first of the highest scores, or -1 when none is positive. */
@@ -66,11 +49,12 @@ function parseSample(text: string, delimiter?: string): Papa.ParseResult<string[
  * semicolons in tags mislead, decides only for a file without a header.
  */
 function chooseDelimiter(text: string): string {
-  const scores = DELIMITERS.map((delimiter) => {
-    const leadingRows = parseSample(text, delimiter).data.slice(0, MAX_TITLE_ROW_COUNT + 1);
-    return Math.max(...leadingRows.map(scoreHeader));
-  });
-  return DELIMITERS[findBestIndex(scores)] ?? parseSample(text).meta.delimiter;
+  const scores = DELIMITERS.map((delimiter) =>
+    Math.max(...scoreHeaderRows(parseSample(text, delimiter).data)),
+  );
+  const delimiter = DELIMITERS[findBestIndex(scores)] ?? parseSample(text).meta.delimiter;
+  // A quote opens a cell only directly after the delimiter, which `"a", "b"` requires to be ", ".
+  return delimiter === ',' && !/,(?! )/.test(text) ? ', ' : delimiter;
 }
 
 /** Splits decoded text into title rows, header and data rows. Throws `CsvError`. */
@@ -86,9 +70,7 @@ export async function parseCsv(
   const delimiter = declaredDelimiter ?? chooseDelimiter(text);
   const maxRowCount = MAX_TITLE_ROW_COUNT + 1 + LIMITS.csvRowCount;
   const allRows = await readRows(text, { delimiter, maxRowCount }, reportProgress);
-  const headerIndex = findBestIndex(
-    allRows.slice(0, MAX_TITLE_ROW_COUNT + 1).map((row) => scoreHeader(row.cells)),
-  );
+  const headerIndex = findBestIndex(scoreHeaderRows(allRows.map((row) => row.cells)));
 
   const rows = allRows.slice(headerIndex + 1);
   if (rows.length === 0) throw new CsvError({ code: 'empty' });

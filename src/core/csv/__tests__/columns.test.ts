@@ -6,6 +6,7 @@ import { guessFields } from './previewHelpers';
 test.each([
   ['name', ['Name', 'Item Name', 'item_name', 'ProductName', 'Title', 'Contents', 'Entry Name']],
   ['quantity', ['Qty', 'QTY.', 'Quantity (pcs)', 'Count', 'Qty on hand', '# of items', 'Quantité']],
+  ['quantity', ['UnitsInStock', 'Inventory Count', 'Quantity in box', 'Quantity (total)']],
   ['container', ['Box', 'Box #', 'Box No.', 'Bin', 'Label ID', 'container_label', 'Box/Bin']],
   ['area', ['Room', 'Area', 'Zone', 'Room / Area']],
   ['location', ['Location', 'Where', 'Where?', 'Storage Location', 'HB.location']],
@@ -13,6 +14,7 @@ test.each([
   ['notes', ['Notes', 'Comments', 'Asset Notes']],
   ['value', ['Value', 'Price ($)', 'Unit Price', 'Estimated Value', 'Purchase Cost', 'price_eur']],
   [undefined, ['Minimum Quantity', 'Min Qty', 'Item Number', 'Item #', 'Asset Tag', 'Total Value']],
+  [undefined, ['Quantity (min)', 'Qty (sold)', 'Price (total)']],
   [undefined, ['First Name', 'Model Notes', 'Box Size', 'Unit of Measure', 'HB.sold_price', '']],
 ])('recognizes headers of the field %s', (field, headers) => {
   expect(headers.filter((header) => recognizeHeader(header) !== field)).toEqual([]);
@@ -107,6 +109,24 @@ test('reads "Unit" as the storage unit unless it holds units of measure', async 
 test('reads "Amount" as the quantity only above whole numbers', async () => {
   expect(await guessFields('Item,Amount\nLamp,3')).toHaveProperty('Amount', 'quantity');
   expect(await guessFields('Item,Amount\nLamp,$3.50')).not.toHaveProperty('Amount');
+});
+
+test.each(['Item,Amount\nLamp,25.00', 'Item,Amount ($)\nLamp,25'])(
+  'does not read the money in %p as the quantity',
+  async (text) => {
+    expect(await guessFields(text)).toEqual({ Item: 'name' });
+  },
+);
+
+test('prefers the column with values among headers of one kind', async () => {
+  expect(await guessFields('Name,Qty,Count\nLamp,,3')).toEqual({ Name: 'name', Count: 'quantity' });
+});
+
+test('reads "Location" beside an empty room column', async () => {
+  expect(await guessFields('Name,Room,Location\nLamp,,Attic')).toHaveProperty(
+    'Location',
+    'location',
+  );
 });
 
 test('moves a one-column field to the column that the user picks', async () => {

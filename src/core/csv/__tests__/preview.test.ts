@@ -23,6 +23,7 @@ test.each([
   ['invalid_quantity', 'quantity', '1.5'],
   ['invalid_quantity', 'quantity', '0.500'],
   ['invalid_quantity', 'quantity', '2-3'],
+  ['invalid_quantity', 'quantity', '2²'],
   ['ambiguous_quantity', 'quantity', '1,000'],
   ['ambiguous_quantity', 'quantity', '1.234'],
   ['quantity_too_large', 'quantity', '1000001'],
@@ -49,7 +50,16 @@ test('rejects a row whose cells an unquoted comma shifted', async () => {
   ]);
 });
 
+test('rejects a row whose cells a stray quote merged', async () => {
+  expect(await listRejections('item,qty,notes\n"Big" pan,2,"old"\n"12" pan",1,"a, b"')).toEqual([
+    { lineNumber: 2, reason: 'stray_quote' },
+  ]);
+});
+
 test.each([
+  ['the header of a concatenated file', 'item,box\nLamp,B-1\n\ufeffitem,box'],
+  ['a subtotal', 'item,qty\nLamp,2\nSubtotal,2\nRug,1'],
+  ['a horizontal rule', 'item,box\nLamp,B-1\n---,---'],
   ['a repeated header', 'item,box\nLamp,B-1\nitem,box'],
   ['a total', 'item,qty\nLamp,2\nTotal,2'],
   ['a German total', 'Gegenstand;Anzahl\nLampe;2\nSumme:;2'],
