@@ -48,6 +48,20 @@ describe('matching', () => {
   });
 
   test.each([
+    ['احمد', 'أحمد'],
+    ['كتاب', 'كتـــاب'],
+    ['2x4', '2×4 lumber'],
+    ["kid's", 'Kid´s cap'],
+    ["м'яч", 'Мʼяч'],
+    ['❤\ufe0f', '❤ mug'],
+  ])('%p matches the spelling %p exactly', (query, name) => {
+    expect(searchRecords(buildItems(name), { query })).toMatchObject({
+      totalCount: 1,
+      isApproximate: false,
+    });
+  });
+
+  test.each([
     ['hammre', 'Hammer'],
     ['hamer', 'Hammer'],
     ['hammmer', 'Hammer'],
