@@ -13,13 +13,15 @@ export function hasTag(item: Pick<ItemFields, 'tags'>, tag: string): boolean {
 
 /** Trims each tag and drops blanks and repeats, keeping the first spelling. */
 export function normalizeTags(tags: readonly string[]): string[] {
-  const tagsByKey = new Map<string, string>();
+  const seenKeys = new Set<string>();
+  const distinctTags: string[] = [];
   for (const untrimmedTag of tags) {
     const tag = untrimmedTag.trim();
     const key = getTagKey(tag);
-    if (tag !== '' && !tagsByKey.has(key)) tagsByKey.set(key, tag);
+    if (tag !== '' && !seenKeys.has(key)) distinctTags.push(tag);
+    seenKeys.add(key);
   }
-  return [...tagsByKey.values()];
+  return distinctTags;
 }
 
 /** Returns the distinct tags of `items` in natural order. */

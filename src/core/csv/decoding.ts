@@ -13,6 +13,7 @@ const WORKBOOK_SIGNATURES = [
 /** Image formats have a NUL or another low control byte in their header. */
 const BINARY_FILE_START = /^%PDF-|[\0-\x08]/;
 const FILE_START_BYTE_COUNT = 32;
+const DOS_END_OF_FILE = '\x1a';
 const CHUNK_BYTE_COUNT = 64 * 1024;
 
 export function assertCsvSize(byteCount: number): void {
@@ -53,6 +54,7 @@ export async function decodeCsv(
   if (BINARY_FILE_START.test(fileStart)) throw new CsvError({ code: 'not_text' });
 
   const text = await decodeInChunks(bytes, encoding, reportProgress);
-  // Database exports pad text with NUL, which no record may hold, and DOS ends a file with Ctrl-Z.
-  return text.replaceAll('\0', '').replaceAll('\x1a', '');
+  const content = text.endsWith(DOS_END_OF_FILE) ? text.slice(0, -1) : text;
+  // Database exports pad text with NUL, which is invisible and which no record may hold.
+  return content.includes('\0') ? content.replaceAll('\0', '') : content;
 }

@@ -11,7 +11,10 @@ export interface CsvRow {
   hasStrayQuote: boolean;
 }
 
-type ParsedChunk = Papa.ParseResult<string[]>;
+interface ParsedChunk extends Pick<Papa.ParseResult<string[]>, 'data' | 'errors'> {
+  /** The offset at which the next chunk starts. */
+  endOffset: number;
+}
 
 /** Several times the length of a row whose fields are all at their limits. */
 const CHUNK_LENGTH = 256 * 1024;
@@ -27,24 +30,25 @@ function countLineBreaks(text: string): number {
   return text.includes('\n') ? text.split('\n').length - 1 : 0;
 }
 
-/** Parses one chunk at a time, and resumes when `handleChunk` resolves. */
-function parseInChunks(
-  text: string,
-  delimiter: string,
-  handleChunk: (chunk: ParsedChunk) => Promise<void>,
-): Promise<void> {
-  return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(text, {
+/**
+ * Parses the complete rows within `CHUNK_LENGTH` of `offset`. Given the whole text, papaparse would
+ * slice off the remainder after each chunk, which on Hermes is a copy and takes quadratic time.
+ */
+function parseChunk(text: string, offset: number, delimiter: string): Promise<ParsedChunk> {
+  // papaparse does not count a leading byte order mark in its cursor.
+  const startOffset = text[offset] === Papa.BYTE_ORDER_MARK ? offset + 1 : offset;
+  // The extra character tells papaparse that the chunk's last row may be incomplete.
+  const input = text.slice(offset, startOffset + CHUNK_LENGTH + 1);
+  return new Promise((resolve) => {
+    Papa.parse<string[]>(input, {
       delimiter,
       newline: '\n',
       chunkSize: CHUNK_LENGTH,
-      chunk: (chunk: ParsedChunk, parser: Papa.Parser) => {
-        parser.pause();
-        handleChunk(chunk)
-          .then(() => parser.resume())
-          .catch(reject);
+      chunk: ({ data, errors, meta }: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+        parser.abort();
+        resolve({ data, errors, endOffset: startOffset + meta.cursor });
       },
-      complete: () => resolve(),
+      complete: () => {},
     });
   });
 }
@@ -60,8 +64,10 @@ export async function readRows(
 ): Promise<CsvRow[]> {
   const rows: CsvRow[] = [];
   let lineNumber = 1;
+  let offset = 0;
 
-  await parseInChunks(text, delimiter, async ({ data, errors, meta }) => {
+  while (offset < text.length) {
+    const { data, errors, endOffset } = await parseChunk(text, offset, delimiter);
     if (data.length === 0) throw new CsvError({ code: 'row_too_long', lineNumber });
     const errorCodesByIndex = new Map(errors.map((error) => [error.row, error.code]));
 
@@ -84,7 +90,8 @@ export async function readRows(
     });
 
     if (rows.length > maxRowCount) throw new CsvError({ code: 'too_many_rows' });
-    await reportProgress(meta.cursor / text.length);
-  });
+    offset = endOffset;
+    await reportProgress(offset / text.length);
+  }
   return rows;
 }
