@@ -34,8 +34,9 @@ export function scoreHeaderRows(rows: readonly Cells[]): number[] {
   return rows.slice(0, MAX_TITLE_ROW_COUNT + 1).map((cells, index) => {
     const texts = cells.map((cell) => cell.trim()).filter(Boolean);
     const score = scoreFields(texts, index === 0);
-    // A title shares fewer columns with the next row than the header does.
-    const sharedColumnCount = Math.min(texts.length, rows[index + 1]?.length ?? 0);
+    // A title shares fewer columns with the following rows than the header does.
+    const rowLengths = rows.slice(index + 1, MAX_TITLE_ROW_COUNT + 2).map((row) => row.length);
+    const sharedColumnCount = Math.min(texts.length, Math.max(0, ...rowLengths));
     return score > 0 ? score + sharedColumnCount * COLUMN_SCORE : 0;
   });
 }

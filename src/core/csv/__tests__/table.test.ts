@@ -96,6 +96,7 @@ test.each([
 test.each([
   ['Part,Bin\nBolt,A', 1],
   ['Name,Kept in\nLamp,Attic\nTools,Box\nRug,Attic', 1],
+  ['Name,Notes\nLamp\nLabels,item\nRug,old', 1],
   ['Item:,Colour:\nLamp,red', 1],
   ['Items\nName,Colour\nLamp,red', 2],
   ['Inventory; items; 2027\nItem,Colour\nLamp,red', 2],
