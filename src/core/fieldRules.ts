@@ -8,11 +8,14 @@ export type FieldProblem =
   | { code: 'too_many_tags'; max: number }
   | { code: 'number_out_of_range' | 'integer_out_of_range'; min: number; max: number };
 
-function checkText(text: string, max: number): FieldProblem | undefined {
+/** Counts code points, as the server does. */
+export function isLongerThan(text: string, max: number): boolean {
   // A code point takes one or two UTF-16 code units, so only lengths in between need counting.
-  if (text.length > max && (text.length > 2 * max || Array.from(text).length > max)) {
-    return { code: 'too_long', max };
-  }
+  return text.length > max && (text.length > 2 * max || Array.from(text).length > max);
+}
+
+function checkText(text: string, max: number): FieldProblem | undefined {
+  if (isLongerThan(text, max)) return { code: 'too_long', max };
   // PostgreSQL cannot store U+0000.
   return text.includes('\0') ? { code: 'invalid_character' } : undefined;
 }

@@ -1,10 +1,5 @@
-import {
-  checkLabelId,
-  checkNotes,
-  checkOptionalName,
-  checkTags,
-  checkValueCents,
-} from '../fieldRules';
+import { checkValueCents, isLongerThan } from '../fieldRules';
+import { LIMITS } from '../limits';
 import { parseMoney } from '../money';
 import type { ItemFields } from '../records';
 import { normalizeTags } from '../tags';
@@ -45,14 +40,14 @@ export type RejectionReason =
 const NO_VALUE_MARKER = /^(?:[-–—?]+|#?n\/?a|none|null|unknown|tbd)$/i;
 
 function findExceededLimit(row: ImportRow): RejectionReason | undefined {
-  if (checkOptionalName(row.name)) return 'name_too_long';
-  if (checkOptionalName(row.unitName) ?? checkOptionalName(row.areaName)) {
-    return 'location_too_long';
-  }
-  if (row.containerLabel !== '' && checkLabelId(row.containerLabel)) return 'label_too_long';
-  if (checkNotes(row.notes)) return 'notes_too_long';
-  const tagProblem = checkTags(row.tags);
-  return tagProblem && (tagProblem.code === 'too_many_tags' ? 'too_many_tags' : 'tag_too_long');
+  const { nameLength, labelIdLength, notesLength, tagCount, tagLength } = LIMITS;
+  if (isLongerThan(row.name, nameLength)) return 'name_too_long';
+  if (isLongerThan(row.unitName, nameLength)) return 'location_too_long';
+  if (isLongerThan(row.areaName, nameLength)) return 'location_too_long';
+  if (isLongerThan(row.containerLabel, labelIdLength)) return 'label_too_long';
+  if (isLongerThan(row.notes, notesLength)) return 'notes_too_long';
+  if (row.tags.length > tagCount) return 'too_many_tags';
+  return row.tags.some((tag) => isLongerThan(tag, tagLength)) ? 'tag_too_long' : undefined;
 }
 
 /** Returns null for a blank cell and undefined for text that is not a valid amount. */
