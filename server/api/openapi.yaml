@@ -265,8 +265,8 @@ paths:
       summary: Open a WebSocket that announces changes.
       description: >-
         The client offers the subprotocols `stowmap` and its access token, in that order. Each message
-        is an `UpdateMessage`. The server closes the socket when the access token expires. Error codes:
-        `rate_limited`.
+        is an `UpdateMessage`. The server closes the socket when the access token expires, and in
+        place of announcing a unit after sign-out. Error codes: `rate_limited`.
       responses:
         '101':
           description: The connection is a WebSocket.

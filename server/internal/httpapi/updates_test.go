@@ -93,6 +93,30 @@ func TestSocketClosesWhenAccessTokenExpires(t *testing.T) {
 	assert.Equal(t, &websocket.CloseError{Code: websocket.CloseNormalClosure}, err)
 }
 
+func TestSignOutEndsUnitUpdatesOfThatSessionOnly(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	phone, tablet := server.SignIn(t, "ada@example.test", plan.Free), server.SignIn(t, "ada@example.test", plan.Free)
+	phoneSocket, tabletSocket := phone.OpenSocket(t), tablet.OpenSocket(t)
+
+	require.NoError(t, server.Auth.SignOut(t.Context(), phone.RefreshToken))
+	unitID := tablet.CreateUnit(t)
+
+	_, _, err := phoneSocket.ReadMessage()
+	assert.Equal(t, &websocket.CloseError{Code: websocket.CloseNormalClosure}, err)
+	assert.Equal(t, unitID, tabletSocket.ReadUnitID(t))
+}
+
+func TestAccountDeletionSendsAccountUpdate(t *testing.T) {
+	t.Parallel()
+	client := apptest.StartServer(t).SignIn(t, "ada@example.test", plan.Free)
+	socket := client.OpenSocket(t)
+
+	client.Call(t, http.MethodDelete, "/account", nil).RequireStatus(t, http.StatusNoContent)
+
+	assert.Equal(t, apptest.Object{}, socket.ReadUpdate(t))
+}
+
 func TestSocketClosesOnOversizedMessage(t *testing.T) {
 	t.Parallel()
 	socket := apptest.StartServer(t).SignIn(t, "ada@example.test", plan.Free).OpenSocket(t)

@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"context"
+	"errors"
 	"net/http"
 	"time"
 
@@ -32,15 +33,31 @@ var upgrader = websocket.Upgrader{
 	Error: func(http.ResponseWriter, *http.Request, int, error) {},
 }
 
-// ServeSocket upgrades the request and sends it the user's messages until the device disconnects,
-// ctx is done or the Hub stops. It returns an error only if the upgrade was refused.
-func (h *Hub) ServeSocket(ctx context.Context, w http.ResponseWriter, r *http.Request, userID uuid.UUID) error {
+// Subscriber is the signed-in device at the other end of a WebSocket.
+type Subscriber struct {
+	UserID uuid.UUID
+	// CheckSession returns an error unless the device is still signed in.
+	CheckSession func(ctx context.Context) error
+}
+
+// authorizeMessage allows a message without a unit even after the session has ended. It reveals
+// nothing, and makes the device of a deleted account sync and learn that it is signed out.
+func (s Subscriber) authorizeMessage(ctx context.Context, message Message) error {
+	if message.UnitID == uuid.Nil {
+		return nil
+	}
+	return s.CheckSession(ctx)
+}
+
+// ServeSocket upgrades the request and sends it the user's messages until the device disconnects
+// or signs out, ctx is done or the Hub stops. It returns an error only if the upgrade was refused.
+func (h *Hub) ServeSocket(ctx context.Context, w http.ResponseWriter, r *http.Request, subscriber Subscriber) error {
 	// The queue exists before the handshake completes, so a device that pulls on connect misses nothing.
-	queue, err := h.addQueue(userID)
+	queue, err := h.addQueue(subscriber.UserID)
 	if err != nil {
 		return err
 	}
-	defer h.removeQueue(userID, queue)
+	defer h.removeQueue(subscriber.UserID, queue)
 
 	conn, err := upgrader.Upgrade(w, r, nil)
 	if err != nil {
@@ -50,18 +67,23 @@ func (h *Hub) ServeSocket(ctx context.Context, w http.ResponseWriter, r *http.Re
 
 	readResult := make(chan error, 1)
 	go func() { readResult <- discardMessages(conn) }()
-	err = h.writeMessages(ctx, conn, queue, readResult)
-	h.logger.DebugContext(ctx, "WebSocket closed", "user_id", userID, "error", err)
+	err = h.writeMessages(ctx, conn, subscriber, queue, readResult)
+	h.logger.DebugContext(ctx, "WebSocket closed", "user_id", subscriber.UserID, "error", err)
 	return nil
 }
 
 // writeMessages is the connection's only writer of data frames, as gorilla/websocket requires.
-func (h *Hub) writeMessages(ctx context.Context, conn *websocket.Conn, queue <-chan Message, readResult <-chan error) error {
+func (h *Hub) writeMessages(
+	ctx context.Context, conn *websocket.Conn, subscriber Subscriber, queue <-chan Message, readResult <-chan error,
+) error {
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
 	for {
 		select {
 		case message := <-queue:
+			if err := subscriber.authorizeMessage(ctx, message); err != nil {
+				return errors.Join(err, writeCloseFrame(conn, websocket.CloseNormalClosure))
+			}
 			if err := writeMessage(conn, message); err != nil {
 				return err
 			}
