@@ -21,15 +21,20 @@ func (s *server) uploadPhoto(c *gin.Context) (err error) {
 	if err != nil {
 		return apperror.Wrap(err, apperror.InvalidRequest, "path parameter id must be a UUID")
 	}
-	header, err := c.FormFile("file")
+	form, err := c.MultipartForm()
 	if errors.As(err, new(*fs.PathError)) {
 		return apperror.Wrap(err, apperror.StorageUnavailable, "temporary storage is unavailable")
 	}
 	if err != nil {
-		return apperror.Wrap(err, apperror.InvalidRequest, "body must be a multipart form with the field file")
+		return apperror.Wrap(err, apperror.InvalidRequest, "body must be a multipart form")
 	}
 	// net/http removes the form's temporary files only if middleware did not replace the request.
-	defer func() { err = errors.Join(err, c.Request.MultipartForm.RemoveAll()) }()
+	defer func() { err = errors.Join(err, form.RemoveAll()) }()
+
+	header, err := c.FormFile("file")
+	if err != nil {
+		return apperror.Wrap(err, apperror.InvalidRequest, "form field file is required")
+	}
 	file, err := header.Open()
 	if err != nil {
 		return fmt.Errorf("open upload of photo %s: %w", photoID, err)
