@@ -918,8 +918,6 @@ components:
           items: { $ref: '#/components/schemas/HistoryEntry' }
         cursor: { type: string, nullable: true, description: Null on the last page. }
     HistoryDetail:
-      x-go-type: history.Detail
-      x-go-type-import: { path: stowmap/server/internal/history }
       type: object
       required: [entry, records]
       properties:

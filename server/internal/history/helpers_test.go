@@ -53,9 +53,12 @@ func (s *scenario) requireEntries(t *testing.T, expectedCount int) []history.Ent
 
 func (s *scenario) findRecordsToRestore(t *testing.T, entry history.Entry) []json.RawMessage {
 	t.Helper()
-	detail, err := s.History.FindEntry(t.Context(), s.owner.User.ID, entry.ID)
-	require.NoError(t, err)
-	return detail.Records
+	var records []json.RawMessage
+	require.NoError(t, s.History.VisitRecords(t.Context(), entry, func(record json.RawMessage) error {
+		records = append(records, record)
+		return nil
+	}))
+	return records
 }
 
 // decodeField returns the value of field in each record.

@@ -2,7 +2,6 @@ package history
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 
@@ -47,13 +46,6 @@ type Page struct {
 	Cursor *string `json:"cursor"`
 }
 
-// Detail is an entry with all that the app needs to restore a copy.
-type Detail struct {
-	Entry Entry `json:"entry"`
-	// Records holds Entry.Before, undeleted, and then its contents, parents first.
-	Records []json.RawMessage `json:"records"`
-}
-
 // ListEntries returns a page of the owner's unexpired entries.
 func (s *Service) ListEntries(ctx context.Context, ownerID uuid.UUID, query Query) (Page, error) {
 	if query.Limit < 1 || query.Limit > MaxPageEntries {
@@ -90,30 +82,20 @@ func (s *Service) ListEntries(ctx context.Context, ownerID uuid.UUID, query Quer
 }
 
 // FindEntry returns one of the owner's unexpired entries.
-func (s *Service) FindEntry(ctx context.Context, ownerID, entryID uuid.UUID) (Detail, error) {
+func (s *Service) FindEntry(ctx context.Context, ownerID, entryID uuid.UUID) (Entry, error) {
 	statement, err := s.selectReadableEntries(ctx, ownerID)
 	if err != nil {
-		return Detail{}, err
+		return Entry{}, err
 	}
-	var detail Detail
-	err = statement.Where("history_entries.id = ?", entryID).Take(&detail.Entry).Error
+	var entry Entry
+	err = statement.Where("history_entries.id = ?", entryID).Take(&entry).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Detail{}, apperror.Errorf(apperror.NotFound, "history entry %s does not exist", entryID)
+		return Entry{}, apperror.Errorf(apperror.NotFound, "history entry %s does not exist", entryID)
 	}
 	if err != nil {
-		return Detail{}, fmt.Errorf("find history entry %s: %w", entryID, err)
+		return Entry{}, fmt.Errorf("find history entry %s: %w", entryID, err)
 	}
-
-	err = s.db.WithContext(ctx).Raw(`
-		SELECT record FROM (
-			SELECT 0 AS position, before || '{"deleted": false}' AS record FROM history_entries WHERE id = ?
-			UNION ALL
-			SELECT position, record FROM history_contents WHERE entry_id = ?
-		) AS records ORDER BY position`, entryID, entryID).Find(&detail.Records).Error
-	if err != nil {
-		return Detail{}, fmt.Errorf("read contents of history entry %s: %w", entryID, err)
-	}
-	return detail, nil
+	return entry, nil
 }
 
 // PurgeExpiredEntries deletes the expired entries of all owners, whatever their plan.

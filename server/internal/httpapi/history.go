@@ -3,6 +3,10 @@ package httpapi
 import (
 	"cmp"
 	"context"
+	"encoding/json"
+	"fmt"
+	"io"
+	"net/http"
 
 	"stowmap/server/api"
 	"stowmap/server/internal/history"
@@ -24,9 +28,38 @@ func (s *server) ListHistory(ctx context.Context, request api.ListHistoryRequest
 }
 
 func (s *server) GetHistoryEntry(ctx context.Context, request api.GetHistoryEntryRequestObject) (api.GetHistoryEntryResponseObject, error) {
-	detail, err := s.History.FindEntry(ctx, callerID(ctx), request.ID)
+	entry, err := s.History.FindEntry(ctx, callerID(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}
-	return api.GetHistoryEntry200JSONResponse(detail), nil
+	return streamedHistoryDetail(func(w io.Writer) error { return s.writeHistoryDetail(ctx, w, entry) }), nil
+}
+
+// writeHistoryDetail writes an api.HistoryDetail record by record. An error leaves the JSON
+// unterminated, so that the app cannot mistake some of the records for all of them.
+func (s *server) writeHistoryDetail(ctx context.Context, w io.Writer, entry history.Entry) error {
+	encodedEntry, err := json.Marshal(entry)
+	if err != nil {
+		return fmt.Errorf("encode history entry %s: %w", entry.ID, err)
+	}
+	prefix := fmt.Sprintf(`{"entry":%s,"records":[`, encodedEntry)
+	err = s.History.VisitRecords(ctx, entry, func(record json.RawMessage) error {
+		_, err := fmt.Fprintf(w, "%s%s", prefix, record)
+		prefix = ","
+		return err
+	})
+	if err != nil {
+		return err
+	}
+	_, err = io.WriteString(w, "]}")
+	return err
+}
+
+// streamedHistoryDetail writes its body incrementally, where the generated response would hold
+// all of it in memory.
+type streamedHistoryDetail func(io.Writer) error
+
+func (writeBody streamedHistoryDetail) VisitGetHistoryEntryResponse(w http.ResponseWriter) error {
+	w.Header().Set("Content-Type", "application/json")
+	return writeBody(w)
 }
