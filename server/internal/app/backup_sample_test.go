@@ -32,7 +32,7 @@ func TestBackUpAndRestore(t *testing.T) {
 	directory := cmp.Or(*outputDirectory, t.TempDir())
 
 	t.Run("back up", func(t *testing.T) { writeSampleBackup(t, directory) })
-	t.Run("restore", func(t *testing.T) { assertBackupOpensWhole(t, directory) })
+	t.Run("restore", func(t *testing.T) { assertBackupRestoresEveryResource(t, directory) })
 }
 
 // writeSampleBackup fills every table through the API and runs the backup command of docs/server.md.

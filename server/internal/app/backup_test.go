@@ -34,8 +34,8 @@ type accountSnapshot struct {
 	ResponsesByPath apptest.Object `json:"responsesByPath"`
 }
 
-func TestStoredBackupOpensWhole(t *testing.T) {
-	assertBackupOpensWhole(t, storedBackupDirectory)
+func TestStoredBackupRestoresEveryResource(t *testing.T) {
+	assertBackupRestoresEveryResource(t, storedBackupDirectory)
 }
 
 func TestStoredBackupAcceptsEdits(t *testing.T) {
@@ -54,7 +54,7 @@ func TestStoredBackupAcceptsEdits(t *testing.T) {
 	assert.Equal(t, "Renamed", owner.PullRecords(t)[edits[0].RecordID]["name"])
 }
 
-func assertBackupOpensWhole(t *testing.T, directory string) {
+func assertBackupRestoresEveryResource(t *testing.T, directory string) {
 	t.Helper()
 	server := restoreBackup(t, directory)
 	for email, snapshot := range readSnapshots(t, directory) {

@@ -12,7 +12,7 @@ import (
 	"stowmap/server/internal/ratelimit"
 )
 
-// Dependencies are the parts that an entry point hands in.
+// Dependencies are the parts that an entry point injects.
 type Dependencies struct {
 	DB     *gorm.DB
 	Logger *slog.Logger

@@ -9,20 +9,28 @@ import (
 	"stowmap/server/internal/apperror"
 )
 
-// FindPhoto returns a photo record that the user may see. It can be deleted and not yet purged.
-func (s *Service) FindPhoto(ctx context.Context, userID, photoID uuid.UUID) (*Record, error) {
+// FindUploadedPhoto returns a photo record whose file the user may read. It can be deleted and not
+// yet purged.
+func (s *Service) FindUploadedPhoto(ctx context.Context, userID, photoID uuid.UUID) (*Record, error) {
 	var photo visiblePhoto
-	err := s.read(ctx, func(tx *gorm.DB) (err error) {
+	err := s.runReadTransaction(ctx, func(tx *gorm.DB) (err error) {
 		photo, err = findVisiblePhoto(tx, userID, photoID)
 		return err
 	})
-	return photo.record, err
+	if err != nil {
+		return nil, err
+	}
+	// A file that precedes the upload belongs to a purged photo whose ID this record reuses.
+	if !photo.record.Uploaded {
+		return nil, apperror.Errorf(apperror.NotFound, "photo %s has not been uploaded", photoID)
+	}
+	return photo.record, nil
 }
 
 // CheckPhotoUpload returns the photo record if CompletePhotoUpload would succeed now.
 func (s *Service) CheckPhotoUpload(ctx context.Context, userID, photoID uuid.UUID) (*Record, error) {
 	var record *Record
-	err := s.write(ctx, func(tx *gorm.DB, writes *writeSet) (err error) {
+	err := s.runWriteTransaction(ctx, func(tx *gorm.DB, writes *writeSet) (err error) {
 		record, err = lockUploadablePhoto(tx, writes, userID, photoID)
 		return err
 	})
@@ -32,7 +40,7 @@ func (s *Service) CheckPhotoUpload(ctx context.Context, userID, photoID uuid.UUI
 // CompletePhotoUpload counts a photo toward its owner's storage quota and marks it as uploaded.
 // It calls publishFile under the owner's lock. Repeating it changes no row.
 func (s *Service) CompletePhotoUpload(ctx context.Context, userID, photoID uuid.UUID, publishFile func() error) error {
-	return s.write(ctx, func(tx *gorm.DB, writes *writeSet) error {
+	return s.runWriteTransaction(ctx, func(tx *gorm.DB, writes *writeSet) error {
 		record, err := lockUploadablePhoto(tx, writes, userID, photoID)
 		if err != nil {
 			return err

@@ -68,7 +68,7 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, query PullQuery) (
 		return Page{}, apperror.Errorf(apperror.InvalidRequest, "limit %d must be from 1 to %d", query.Limit, MaxPageEntries)
 	}
 	var page Page
-	err := s.read(ctx, func(tx *gorm.DB) (err error) {
+	err := s.runReadTransaction(ctx, func(tx *gorm.DB) (err error) {
 		page, err = readPage(tx, userID, query)
 		return err
 	})

@@ -30,7 +30,7 @@ func (s *Service) PurgeDeletedRecords(ctx context.Context) error {
 
 	errs := []error{purgeIdempotencyKeys(db, cutoff)}
 	for _, ownerID := range ownerIDs {
-		err := s.write(ctx, func(tx *gorm.DB, writes *writeSet) error {
+		err := s.runWriteTransaction(ctx, func(tx *gorm.DB, writes *writeSet) error {
 			return purgeRecords(tx, writes, ownerID, cutoff)
 		})
 		if err != nil {

@@ -23,7 +23,7 @@ func TestPurgeKeepsARecordForThirtyDays(t *testing.T) {
 	assert.ElementsMatch(t, inventorytest.CollectIDs(s.Drafts()...), s.tablet.PullIDs())
 }
 
-func TestPurgeSparesAnUndeletedRecord(t *testing.T) {
+func TestPurgeKeepsAnUndeletedRecord(t *testing.T) {
 	t.Parallel()
 	s := newScenario(t)
 	s.phone.Delete(s.Container)

@@ -34,7 +34,7 @@ type PushBody struct {
 // and receives its first response.
 //
 // Push ignores the cancellation of ctx. A batch that takes longer than the app waits would
-// otherwise be rolled back on every attempt, and block the device's sync for good.
+// otherwise be rolled back on every attempt, and block the device's sync permanently.
 func (s *Service) Push(ctx context.Context, userID uuid.UUID, batch Batch) (PushResponse, error) {
 	if err := batch.validate(); err != nil {
 		return PushResponse{}, err
@@ -44,7 +44,7 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, batch Batch) (Push
 	defer cancel()
 
 	var response PushResponse
-	err := s.write(ctx, func(tx *gorm.DB, writes *writeSet) error {
+	err := s.runWriteTransaction(ctx, func(tx *gorm.DB, writes *writeSet) error {
 		epoch, err := requireEpoch(tx, batch.DatabaseEpoch)
 		if err != nil {
 			return err

@@ -48,7 +48,7 @@ func TestEditsOfDifferentFieldsMerge(t *testing.T) {
 	assert.Subset(t, s.phone.PullRecord(s.Item), map[string]any{"quantity": 3.0, "notes": "Fragile"})
 }
 
-func TestConflictingFieldDoesNotHoldBackTheRestOfTheBatch(t *testing.T) {
+func TestConflictingFieldDoesNotBlockTheRestOfTheBatch(t *testing.T) {
 	t.Parallel()
 	s := newScenario(t)
 	s.phone.Apply(s.Item.Set("notes", "From phone"))

@@ -35,14 +35,14 @@ func NewService(db *gorm.DB, clock clock.Clock, recorder RevisionRecorder, notif
 	return &Service{db: db, clock: clock, recorder: recorder, notifier: notifier}
 }
 
-// read runs query in one snapshot of the database.
-func (s *Service) read(ctx context.Context, query func(tx *gorm.DB) error) error {
+// runReadTransaction runs query in one snapshot of the database.
+func (s *Service) runReadTransaction(ctx context.Context, query func(tx *gorm.DB) error) error {
 	return s.db.WithContext(ctx).Transaction(query, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
-// write runs change in a transaction, saves the rows that it added to the write set, and
+// runWriteTransaction runs change, saves the rows that it added to the write set, and
 // announces the changed units after the commit.
-func (s *Service) write(ctx context.Context, change func(tx *gorm.DB, writes *writeSet) error) error {
+func (s *Service) runWriteTransaction(ctx context.Context, change func(tx *gorm.DB, writes *writeSet) error) error {
 	writes := newWriteSet()
 	var userIDsByUnit map[uuid.UUID][]uuid.UUID
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {

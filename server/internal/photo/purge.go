@@ -16,7 +16,7 @@ const maxStagingAge = 24 * time.Hour
 // It removes only files that the database lists, so the wrong database cannot empty the volume.
 func (s *Service) PurgeUnreferencedFiles(ctx context.Context) error {
 	now := s.clock.Now()
-	// The rows remain if a removal fails, and their locks hold back a new upload of the same photo.
+	// The rows remain if a removal fails, and their locks block a new upload of the same photo.
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var keys []fileKey
 		err := tx.Raw(`

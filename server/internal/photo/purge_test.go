@@ -15,7 +15,7 @@ import (
 	"stowmap/server/internal/plan"
 )
 
-func TestFilesLastAsLongAsTheirDeletedRecord(t *testing.T) {
+func TestFilesArePurgedWithTheirDeletedRecord(t *testing.T) {
 	t.Parallel()
 	s := newUploadedScenario(t)
 	s.owner.SetPlan(plan.Free)
@@ -52,7 +52,24 @@ func TestUnexpiredHistoryKeepsAPurgedPhotoForItsOwner(t *testing.T) {
 	assert.Empty(t, s.listPaths(t))
 }
 
-func TestRemoveOwnerFilesSparesOtherOwners(t *testing.T) {
+func TestReusingAPurgedPhotoIDDoesNotRevealItsFile(t *testing.T) {
+	t.Parallel()
+	s := newUploadedScenario(t)
+	s.owner.Delete(s.Item)
+	s.Clock.Advance(time.Hour)
+	s.owner.Apply(s.Item.Discard("notes", "Lost to the delete"))
+	editor := s.owner.CreateDeviceWithRole(inventorytest.RoleEditor, s.Unit)
+	s.Clock.Advance(inventorytest.Retention - time.Hour)
+	s.runPurges(t)
+
+	editor.Create(s.Photo.With("parentId", s.Container.ID))
+
+	_, err := s.downloadFile(t, editor, photo.SizeOriginal)
+	assert.Equal(t, apperror.NotFound, apperror.CodeOf(err))
+	s.requireStoredFile(t)
+}
+
+func TestRemoveOwnerFilesKeepsOtherOwners(t *testing.T) {
 	t.Parallel()
 	s := newUploadedScenario(t)
 	otherOwner := s.CreateUser(t, plan.Plus)
@@ -75,7 +92,7 @@ func TestPurgeFinishesAnInterruptedAccountDeletion(t *testing.T) {
 	assert.Empty(t, s.listPaths(t))
 }
 
-func TestPurgeSparesFilesThatTheDatabaseDoesNotList(t *testing.T) {
+func TestPurgeKeepsFilesThatTheDatabaseDoesNotList(t *testing.T) {
 	t.Parallel()
 	s := newUploadedScenario(t)
 	require.NoError(t, s.DB.Exec("TRUNCATE users, photo_files CASCADE").Error)

@@ -75,14 +75,14 @@ func (s *Service) Open(ctx context.Context, userID, photoID uuid.UUID, size Size
 	}
 	file, err := os.Open(s.volume.filePath(fileKey{OwnerID: ownerID, PhotoID: photoID}, size))
 	if errors.Is(err, fs.ErrNotExist) {
-		return nil, apperror.Errorf(apperror.NotFound, "photo %s has not been uploaded", photoID)
+		return nil, apperror.Errorf(apperror.NotFound, "photo %s has no file", photoID)
 	}
 	return file, wrapStorageError(err)
 }
 
 // findOwnerID authorizes a read. An owner may also read a purged photo while history refers to it.
 func (s *Service) findOwnerID(ctx context.Context, userID, photoID uuid.UUID) (uuid.UUID, error) {
-	record, findErr := s.inventory.FindPhoto(ctx, userID, photoID)
+	record, findErr := s.inventory.FindUploadedPhoto(ctx, userID, photoID)
 	if findErr == nil {
 		return record.OwnerID, nil
 	}

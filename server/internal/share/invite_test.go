@@ -53,7 +53,7 @@ func TestWithdrawnInvitationIsNotMailed(t *testing.T) {
 	assert.Empty(t, smtp.ListMessages(f.invitee.Email))
 }
 
-func TestUnsuitableInviteeGetsSpecificCode(t *testing.T) {
+func TestInvalidInviteeGetsSpecificCode(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.owner.AddMember(t, f.unitID, f.invitee, share.AccessView)
