@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -29,7 +30,7 @@ const (
 func Open(url string, maxConnections int) (*gorm.DB, error) {
 	dialector := postgres.New(postgres.Config{
 		DSN:          url,
-		OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(scanTimestampsAsUTC)},
+		OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerTypes)},
 	})
 	db, err := gorm.Open(dialector, &gorm.Config{
 		// GORM's log lines contain bound values, which include inventory text.
@@ -50,8 +51,10 @@ func Open(url string, maxConnections int) (*gorm.DB, error) {
 	return db, nil
 }
 
-// scanTimestampsAsUTC replaces pgx's default, the process's time zone, which responses would show.
-func scanTimestampsAsUTC(_ context.Context, conn *pgx.Conn) error {
+func registerTypes(_ context.Context, conn *pgx.Conn) error {
+	// By default, pgx binds a uuid.UUID by formatting it and parsing the text again.
+	pgxuuid.Register(conn.TypeMap())
+	// By default, pgx scans a timestamp in the process's time zone, which responses would show.
 	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
 	conn.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
 	return nil

@@ -110,5 +110,5 @@ func (r *changeReader) loadAncestorsOfSharedRecords() (*tree, error) {
 			parentIDs = append(parentIDs, *entry.Record.ParentID)
 		}
 	}
-	return loadTree(r.tx, parentIDs...)
+	return loadTree(r.tx.Omit("content"), parentIDs...)
 }

@@ -8,7 +8,6 @@ import (
 
 	"stowmap/server/internal/account"
 	"stowmap/server/internal/apperror"
-	"stowmap/server/internal/database"
 	"stowmap/server/internal/plan"
 )
 
@@ -54,11 +53,13 @@ func (o *owner) releaseUsage(records []*Record) {
 // lockOwnersOfRecords locks the user, which also serializes repeats of one request, and the owners
 // of those among recordIDs that are in a unit shared with the user for editing.
 func lockOwnersOfRecords(tx *gorm.DB, userID uuid.UUID, recordIDs ...uuid.UUID) (map[uuid.UUID]*owner, error) {
-	owners, err := lockOwners(tx.Where(`id = ANY(?::uuid || ARRAY(
+	owners, err := lockOwners(tx.Where(`id IN (
+		SELECT ?::uuid
+		UNION
 		SELECT owner_id FROM shares
 		WHERE member_id = ? AND status = 'active' AND access = 'edit'
-		AND unit_id = ANY(ARRAY(SELECT unit_id FROM records WHERE id = ANY(?)))))`,
-		userID, userID, database.Array(recordIDs)))
+		AND unit_id = ANY(ARRAY(SELECT unit_id FROM records WHERE id = ANY(?))))`,
+		userID, userID, bindBatchIDs(recordIDs)))
 	if err != nil {
 		return nil, err
 	}

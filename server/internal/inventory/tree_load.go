@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"stowmap/server/internal/database"
 )
@@ -16,15 +17,14 @@ func loadTree(tx *gorm.DB, ids ...uuid.UUID) (*tree, error) {
 	if len(ids) == 0 {
 		return newTree(), nil
 	}
-	// A record has at most three ancestors below its unit. The innermost subquery hides the array's
-	// length, so that PostgreSQL reuses one plan: planning takes longer than running a small batch.
+	// A record has at most three ancestors below its unit.
 	var records []*Record
 	err := tx.Where(`id = ANY(ARRAY(
 		SELECT unnest(ARRAY[child.id, child.parent_id, parent.parent_id, grandparent.parent_id, child.unit_id])
 		FROM records AS child
 		LEFT JOIN records AS parent ON parent.id = child.parent_id
 		LEFT JOIN records AS grandparent ON grandparent.id = parent.parent_id
-		WHERE child.id = ANY((SELECT ?::uuid[])::uuid[])))`, database.Array(ids)).Find(&records).Error
+		WHERE child.id = ANY(?)))`, bindBatchIDs(ids)).Find(&records).Error
 	if err != nil {
 		return nil, fmt.Errorf("load %d records with their ancestors: %w", len(ids), err)
 	}
@@ -63,4 +63,10 @@ func (t *tree) loadChildren(query *gorm.DB, parents []*Record) ([]*Record, error
 	}
 	t.addRecords(children...)
 	return children, nil
+}
+
+// bindBatchIDs binds ids as an array inside a subquery. That hides its length, so PostgreSQL
+// reuses one plan: planning takes longer than running a small batch.
+func bindBatchIDs(ids []uuid.UUID) clause.Expr {
+	return gorm.Expr("(SELECT ?::uuid[])::uuid[]", database.Array(ids))
 }
