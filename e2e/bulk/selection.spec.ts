@@ -48,6 +48,19 @@ test('keeps the selection bar usable while Undo is offered', async ({ page }) =>
   await expect(getButton(page, 'Undo')).toBeVisible();
 });
 
+test('scrolls the end of the list above the Undo toast', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 640 });
+  await selectTwoItems(page);
+  await getButton(page, 'Delete').click();
+  const toastBounds = await page.getByRole('status').filter({ hasText: 'Deleted' }).boundingBox();
+
+  const lastButton = getButton(page, 'Delete container');
+  await lastButton.evaluate((element) => element.scrollIntoView());
+
+  const { y, height } = await lastButton.boundingBox();
+  expect(y + height).toBeLessThanOrEqual(toastBounds.y);
+});
+
 test('tags the selection, filters by the tag and lifts the filter on Undo', async ({ page }) => {
   await selectTwoItems(page);
 

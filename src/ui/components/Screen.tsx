@@ -11,10 +11,13 @@ import { centeredColumnStyle, createThemedStyles, spacing } from '@/ui/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
+/** Lets the end of the content scroll above a toast. */
+const CONTENT_BOTTOM_PADDING = 72;
+
 /** The screen margins, for the `contentContainerStyle` of a list in a `fixed` screen. */
 export const listContentStyle = {
   paddingHorizontal: spacing.lg,
-  paddingBottom: spacing.xl,
+  paddingBottom: CONTENT_BOTTOM_PADDING,
 } as const;
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'variant'> {
@@ -72,7 +75,7 @@ function ScrollingBody({ footer, children }: BodyProps): ReactElement {
         style={styles.fill}
         contentContainerStyle={[
           styles.scrollContent,
-          { paddingBottom: spacing.xl + (footer ? 0 : bottom) },
+          { paddingBottom: CONTENT_BOTTOM_PADDING + (footer ? 0 : bottom) },
         ]}
       >
         {children}

@@ -21,6 +21,7 @@ import { centeredColumnStyle, createThemedStyles, radii, spacing } from '@/ui/th
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './overlayRegistry';
+import { dismissToast } from './toastStore';
 import { useDismissGesture } from './useDismissGesture';
 import { useHardwareBack } from './useHardwareBack';
 
@@ -48,7 +49,9 @@ export interface SheetProps {
  */
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | null {
   useEffect(() => {
-    if (isVisible) Keyboard.dismiss();
+    if (!isVisible) return;
+    Keyboard.dismiss();
+    dismissToast();
   }, [isVisible]);
 
   return isVisible ? (

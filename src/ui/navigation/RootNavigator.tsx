@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CaptureMonitor } from '@/ui/capture/CaptureMonitor';
-import { OverlayProvider } from '@/ui/components';
+import { dismissToast, OverlayProvider } from '@/ui/components';
 import { useTheme } from '@/ui/theme';
 
 import { getScreenOptions } from './screenOptions';
@@ -23,14 +23,27 @@ export function RootNavigator(): ReactElement {
       <CaptureMonitor />
       <Stack
         screenOptions={({ route }) => getScreenOptions(route.name)}
-        screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
+        screenLayout={({ children, options }) => (
+          <StackScreenLayout isModal={options.presentation !== undefined}>
+            {children}
+          </StackScreenLayout>
+        )}
       />
     </ThemeProvider>
   );
 }
 
 /** An iOS modal covers the root view and has its own safe area, so both are provided per screen. */
-function StackScreenLayout({ children }: PropsWithChildren): ReactElement {
+function StackScreenLayout({
+  isModal,
+  children,
+}: PropsWithChildren<{ isModal: boolean }>): ReactElement {
+  // An earlier toast would cover the modal's controls, and its Undo would seem to apply to them.
+  // A layout effect runs before the modal's own effects, which may show a toast.
+  useLayoutEffect(() => {
+    if (isModal) dismissToast();
+  }, [isModal]);
+
   const content = <OverlayProvider>{children}</OverlayProvider>;
   return Platform.OS === 'ios' ? <SafeAreaProvider>{content}</SafeAreaProvider> : content;
 }

@@ -6,6 +6,7 @@ import { BackHandler } from 'react-native';
 import { renderApp } from '@/testing/renderApp';
 import { buildSampleInventory } from '@/testing/sampleInventory';
 import { pressButton, pressControl } from '@/testing/screenActions';
+import { showToast } from '@/ui/components';
 import * as itemDetailModule from '@/ui/items/ItemDetailScreen';
 
 import { OPTIONS_BY_ROUTE_NAME } from '../screenOptions';
@@ -51,6 +52,31 @@ test('replaces a screen that throws, and renders it again on Retry', async () =>
   await pressButton('Retry');
 
   expect(await screen.findByText('Stored in Unit 214')).toBeOnTheScreen();
+});
+
+describe('toast', () => {
+  beforeEach(async () => {
+    await renderApp({ route: `/item/${lantern.id}`, records });
+    act(() => showToast({ message: 'Layout saved' }));
+    await screen.findByText('Layout saved');
+  });
+
+  test.each([
+    ['a form', 'Edit', 'Edit item'],
+    ['a sheet', 'Move…', 'Move Camping lantern'],
+  ])('closes when %s opens', async (_overlay, buttonName, title) => {
+    await pressButton(buttonName);
+    await screen.findByText(title);
+
+    expect(screen.queryByText('Layout saved')).toBeNull();
+  });
+
+  test('stays when a detail screen opens', async () => {
+    await pressButton('Open container B-14');
+    await screen.findByText('Compass');
+
+    expect(screen.getByText('Layout saved')).toBeOnTheScreen();
+  });
 });
 
 describe('hardware Back button', () => {
