@@ -13,7 +13,6 @@ export const mapText = {
   zoomOut: 'Zoom out',
   showWholeUnit: 'Show the whole unit',
   needsFixing: 'Needs fixing',
-  itemCount: (count: number) => (count === 0 ? 'No items' : formatCount(count, 'item')),
   layoutProblem: (count: number) =>
     count === 1 ? '1 area doesn’t fit after a sync.' : `${count} areas don’t fit after a sync.`,
   fixLayout: 'Fix layout',
@@ -39,11 +38,6 @@ export const unitMapText = {
   tagValue: (amount: string) => `Value with this tag ${amount}`,
   noTags: 'No item here has a tag yet.',
   closeFilter: 'Close the tag filter',
-  bulkContainers: 'Add many containers',
-  rapidCapture: 'Rapid capture',
-  listEntry: 'Type a list',
-  scanToPlace: 'Scan to place',
-  chooseScanArea: 'Where do the boxes go?',
   printLabels: 'Print labels',
   report: 'Report',
   export: 'Export',
@@ -81,6 +75,12 @@ export const AREA_COLOR_NAMES: Record<(typeof AREA_COLORS)[number], string> = {
   '#E0A800': 'Yellow',
   '#0F9BB0': 'Teal',
 };
+
+/** The one count that fits in an area on the map: its items, or else its containers. */
+export function summarizeAreaContents({ itemCount = 0, containerCount = 0 } = {}): string {
+  if (itemCount > 0) return formatCount(itemCount, 'item');
+  return containerCount > 0 ? formatCount(containerCount, 'container') : 'No items';
+}
 
 const MAX_QUOTED_NAME_LENGTH = 40;
 

@@ -1,9 +1,10 @@
 import type { Totals } from '@/core/inventory';
 import { getRecordName } from '@/core/recordFields';
-import type { InventoryRecord } from '@/core/records';
+import type { Container, InventoryRecord } from '@/core/records';
 import { countRecords } from '@/core/totals';
 
 import { formatCount, formatNumber } from './counts';
+import { STACK_POSITION_NAMES } from './directions';
 
 export const LOCATION_SEPARATOR = ' › ';
 
@@ -119,6 +120,12 @@ export function describeContents({ areaCount, containerCount, itemCount }: Conte
     itemCount > 0 && formatCount(itemCount, 'item'),
   ];
   return parts.filter(Boolean).join(', ') || recordText.empty;
+}
+
+/** Returns "Top of stack · 12 items". */
+export function describeContainer({ stackPosition }: Container, itemCount: number): string {
+  const contents = describeContents({ areaCount: 0, containerCount: 0, itemCount });
+  return stackPosition ? `${STACK_POSITION_NAMES[stackPosition]} · ${contents}` : contents;
 }
 
 /** Names one record and counts several. */

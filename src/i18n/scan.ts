@@ -30,6 +30,8 @@ export const scanText = {
 
 export const scanToPlaceText = {
   title: 'Scan to place',
+  description: 'Put boxes on the map, one scan each',
+  chooseArea: 'Where do the boxes go?',
   hint: 'Scan each box as you set it down',
   placedCount: (count: number) => `${formatNumber(count)} placed`,
   placed: (labelId: string) => `${labelId} is now here`,

@@ -12,7 +12,7 @@ export const unsortedText = {
   skip: 'Skip',
   saveAndNext: 'Save, next',
   allNamedTitle: 'Everything has a name',
-  allNamedMessage: 'Items from rapid capture wait here until you name them.',
+  allNamedMessage: 'Search now finds each item by its name.',
   skippedTitle: 'That was the last one',
   skippedMessage: (count: number) =>
     `You skipped ${formatCount(count, 'item')}. Come back any time from Unsorted.`,

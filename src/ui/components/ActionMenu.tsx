@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { commonText } from '@/i18n/common';
 import { spacing } from '@/ui/theme';
 
-import { AppText } from './AppText';
+import { Separator } from './Card';
 import type { IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -26,30 +26,44 @@ export function ActionRow({
   return <ListRow {...rowProps} title={label} subtitle={description} />;
 }
 
+/** Falsy entries are skipped, which allows `canEdit && { ... }`. */
+type MenuEntry = MenuAction | 'separator' | false | undefined;
+
+/** Returns the non-empty groups of actions between the separators. */
+function groupActions(entries: readonly MenuEntry[]): MenuAction[][] {
+  const groups: MenuAction[][] = [[]];
+  for (const entry of entries) {
+    if (entry === 'separator') groups.push([]);
+    else if (entry) groups.at(-1)?.push(entry);
+  }
+  return groups.filter((group) => group.length > 0);
+}
+
 interface ActionSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onClose'> {
-  message?: string;
-  /** Falsy entries are skipped, which allows `canEdit && { ... }`. */
-  actions: readonly (MenuAction | false | undefined)[];
+  actions: readonly MenuEntry[];
 }
 
 /** A sheet of actions that closes when one is chosen. */
-export function ActionSheet({ message, actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  function runAction(action: MenuAction): void {
+    sheetProps.onClose();
+    action.onPress();
+  }
+
   return (
     <Sheet {...sheetProps} layout="rows">
-      {message !== undefined && <AppText style={styles.message}>{message}</AppText>}
-      {actions.map(
-        (action) =>
-          action && (
-            <ActionRow
-              key={action.label}
-              {...action}
-              onPress={() => {
-                sheetProps.onClose();
-                action.onPress();
-              }}
-            />
-          ),
-      )}
+      {groupActions(actions).map((group, groupIndex) => (
+        <Fragment key={groupIndex}>
+          {groupIndex > 0 && (
+            <View testID="menu-separator" style={styles.separator}>
+              <Separator />
+            </View>
+          )}
+          {group.map((action, index) => (
+            <ActionRow key={index} {...action} onPress={() => runAction(action)} />
+          ))}
+        </Fragment>
+      ))}
     </Sheet>
   );
 }
@@ -66,7 +80,7 @@ export function ActionMenu({
   label = commonText.moreActions,
 }: ActionMenuProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
-  if (!actions.some(Boolean)) return null;
+  if (groupActions(actions).length === 0) return null;
   return (
     <>
       <IconButton icon={Ellipsis} label={label} onPress={() => setIsOpen(true)} />
@@ -81,5 +95,5 @@ export function ActionMenu({
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  separator: { marginVertical: spacing.xs },
 });

@@ -10,7 +10,7 @@ interface AreaPickerProps<Area> {
   isVisible: boolean;
   title: string;
   areas: readonly Area[];
-  /** The text at the end of an area's row. */
+  /** The text under an area's name. */
   describeArea: (area: Area) => string;
   onSelect: (area: Area) => void;
   /** Also called before `onSelect`. */
@@ -34,7 +34,7 @@ export function AreaPicker<Area extends AreaFields & { id: string }>({
         data={areas}
         keyExtractor={({ id }) => id}
         renderItem={({ item: area }) => (
-          <AreaRow area={area} trailing={describeArea(area)} onPress={() => selectArea(area)} />
+          <AreaRow area={area} subtitle={describeArea(area)} onPress={() => selectArea(area)} />
         )}
       />
     </Sheet>

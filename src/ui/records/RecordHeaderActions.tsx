@@ -48,7 +48,7 @@ export function RecordHeaderActions({
       />
       <ActionMenu
         title={getDisplayName(record)}
-        actions={[...menuActions, isOwner && historyAction]}
+        actions={[...menuActions, 'separator', isOwner && historyAction]}
       />
     </>
   );

@@ -5,8 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Container, Item } from '@/core/records';
 import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
-import { STACK_POSITION_NAMES } from '@/i18n/directions';
-import { describeContents, getDisplayName, recordText } from '@/i18n/records';
+import { describeContainer, getDisplayName, recordText } from '@/i18n/records';
 import { AppText, CheckboxRow, HighlightedText, ListRow } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 import { spacing } from '@/ui/theme';
@@ -106,11 +105,8 @@ function RecordTitle({ record, findMatches }: RecordLineProps): ReactElement {
 function RecordSummary({ record, findMatches }: RecordLineProps): ReactElement | null {
   const inventory = useInventory();
   if (record.type === 'container') {
-    const stackPosition = record.stackPosition && STACK_POSITION_NAMES[record.stackPosition];
-    const contents = describeContents(inventory.getTotals(record.id));
-    return (
-      <AppText variant="secondary">{[stackPosition, contents].filter(Boolean).join(' · ')}</AppText>
-    );
+    const { itemCount } = inventory.getTotals(record.id);
+    return <AppText variant="secondary">{describeContainer(record, itemCount)}</AppText>;
   }
   if (record.tags.length === 0) return null;
   const tags = record.tags.join(', ');

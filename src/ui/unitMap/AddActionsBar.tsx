@@ -28,13 +28,13 @@ export function AddActionsBar({ location, isMapEmpty }: AddActionsBarProps): Rea
       <Button
         variant="secondary"
         label={unitMapText.addContainer}
-        onPress={() => router.push(routes.newContainer((area ?? unit).id))}
+        onPress={() => router.navigate(routes.newContainer((area ?? unit).id))}
       />
       <Button
         variant={isMapEmpty ? 'secondary' : 'primary'}
         icon={isWide || isMapEmpty ? undefined : Plus}
         label={unitMapText.addItem}
-        onPress={() => router.push(routes.newItem((container ?? area ?? unit).id))}
+        onPress={() => router.navigate(routes.newItem((container ?? area ?? unit).id))}
       />
     </BottomBar>
   );

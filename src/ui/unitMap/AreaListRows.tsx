@@ -7,9 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ContainerRow, GroupRow, ItemRow } from '@/core/areaList';
 import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
-import { STACK_POSITION_NAMES } from '@/i18n/directions';
 import { unitMapText } from '@/i18n/map';
-import { describeContents, recordText } from '@/i18n/records';
+import { describeContainer, describeContents, recordText } from '@/i18n/records';
 import { AppText, CheckboxRow, Icon, IconButton, ListRow } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 import { AreaDot, DirectionsText, LabelId, RecordRow, type Selection } from '@/ui/records';
@@ -64,14 +63,10 @@ export function ContainerListRow({
   selection,
   onToggle,
 }: RowProps<ContainerRow>): ReactElement {
-  const { id, labelId, name, stackPosition } = row.record;
+  const { id, labelId, name } = row.record;
   const { canEdit } = useUnitAccess(id);
   const isChecked = selection.selectedIds.has(id);
   const toggleSelection = (): void => selection.toggleId(id);
-  const details = [
-    stackPosition && STACK_POSITION_NAMES[stackPosition],
-    describeContents({ areaCount: 0, containerCount: 0, itemCount: row.itemCount }),
-  ];
   const rowProps = {
     testID: 'container-row',
     style: [styles.child, styles.container],
@@ -81,7 +76,7 @@ export function ContainerListRow({
         {name}
       </AppText>
     ),
-    subtitle: details.filter(Boolean).join(' · '),
+    subtitle: describeContainer(row.record, row.itemCount),
   };
 
   return (
@@ -97,7 +92,7 @@ export function ContainerListRow({
         <ListRow
           {...rowProps}
           isSelected={isHighlighted}
-          onPress={() => router.push(routes.container(id))}
+          onPress={() => router.navigate(routes.container(id))}
           onLongPress={canEdit ? toggleSelection : undefined}
         />
       )}

@@ -1,7 +1,7 @@
-import History from 'lucide-react-native/icons/history';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -12,8 +12,9 @@ import { recordText } from '@/i18n/records';
 import { ActionMenu } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 import { useDeleteRecords } from '@/ui/records';
+import { SCAN_TO_PLACE_ACTION } from '@/ui/scan/ScanAreaPicker';
 
-import { createLinkAction, listBulkEntryActions } from './unitActions';
+import { createLinkAction, listBulkAddActions } from './unitActions';
 
 export function AreaMenu({ area }: { area: Area }): ReactElement | null {
   const { canEdit, isOwner } = useUnitAccess(area.id);
@@ -25,15 +26,17 @@ export function AreaMenu({ area }: { area: Area }): ReactElement | null {
       label={unitMapText.areaActions(area.name)}
       title={area.name}
       actions={[
-        createLinkAction(unitMapText.scanToPlace, ScanLine, routes.scanToPlace(area.id)),
-        ...listBulkEntryActions(area.id),
+        ...listBulkAddActions(area.id),
+        'separator',
+        { ...SCAN_TO_PLACE_ACTION, onPress: () => router.navigate(routes.scanToPlace(area.id)) },
         createLinkAction(unitMapText.printLabels, Printer, routes.labels([area.id])),
+        'separator',
         createLinkAction(
           mapText.editArea,
           Pencil,
           routes.editLayout(area.parentId, { areaId: area.id }),
         ),
-        isOwner && createLinkAction(recordText.history, History, routes.history(area.id)),
+        isOwner && createLinkAction(recordText.history, RotateCcwClock, routes.history(area.id)),
         {
           label: mapText.deleteArea,
           icon: Trash,

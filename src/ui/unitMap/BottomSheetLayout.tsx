@@ -6,17 +6,17 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '@/core/layout/snapping';
 import type { UnitSize } from '@/core/layoutRules';
 import { unitMapText } from '@/i18n/map';
-import { useHardwareBack } from '@/ui/components';
+import { PressableOpacity, useHardwareBack } from '@/ui/components';
 import { MAP_PADDING } from '@/ui/map/useMapViewport';
 import { useMeasuredSize } from '@/ui/map/useMeasuredSize';
-import { createThemedStyles, MIN_TOUCH_TARGET, PRESSED_OPACITY, radii } from '@/ui/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii } from '@/ui/theme';
 
 const HANDLE_HEIGHT = 32;
 const MIN_RESTING_PERCENT = 32;
@@ -123,15 +123,14 @@ function SheetHandle(): ReactElement {
   const { collapse, expand } = useBottomSheet();
   const isRaised = useIsSheetRaised();
   return (
-    <Pressable
-      role="button"
+    <PressableOpacity
       aria-label={isRaised ? unitMapText.collapseList : unitMapText.expandList}
       hitSlop={{ top: MIN_TOUCH_TARGET - HANDLE_HEIGHT }}
       onPress={() => (isRaised ? collapse() : expand())}
-      style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
+      style={styles.handle}
     >
       <View style={styles.indicator} />
-    </Pressable>
+    </PressableOpacity>
   );
 }
 
@@ -149,7 +148,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  pressed: { opacity: PRESSED_OPACITY },
   indicator: {
     width: 40,
     height: 5,

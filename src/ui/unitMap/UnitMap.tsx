@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Unit } from '@/core/records';
 import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
-import { mapText } from '@/i18n/map';
+import { summarizeAreaContents } from '@/i18n/map';
 import { LayoutProblemBanner } from '@/ui/map/LayoutProblemBanner';
 import { MapCanvas } from '@/ui/map/MapCanvas';
 import { useInvalidAreaIds } from '@/ui/map/useInvalidAreaIds';
@@ -19,10 +19,11 @@ export function UnitMap({ unit, list }: { unit: Unit; list: AreaListState }): Re
   const invalidAreaIds = useInvalidAreaIds(unit, areas);
   const mapViewport = useMapViewport(unit, list.focusedBounds);
   // The list's counts follow the tag filter, so the map shows where a tag's items are.
-  const itemCountsByAreaId = new Map(
-    list.rows.filter((row) => row.type === 'group').map((row) => [row.record.id, row.itemCount]),
+  const rowsByAreaId = new Map(
+    list.rows.filter((row) => row.type === 'group').map((row) => [row.record.id, row]),
   );
-  const openLayoutRepair = (): void => router.push(routes.editLayout(unit.id, { action: 'fix' }));
+  const openLayoutRepair = (): void =>
+    router.navigate(routes.editLayout(unit.id, { action: 'fix' }));
 
   return (
     <>
@@ -34,7 +35,7 @@ export function UnitMap({ unit, list }: { unit: Unit; list: AreaListState }): Re
         mapViewport={mapViewport}
         areas={areas.map((area) => ({
           ...area,
-          detail: mapText.itemCount(itemCountsByAreaId.get(area.id) ?? 0),
+          detail: summarizeAreaContents(rowsByAreaId.get(area.id)),
           isInvalid: invalidAreaIds.has(area.id),
         }))}
         selectedAreaId={list.activeLocation.area?.id}

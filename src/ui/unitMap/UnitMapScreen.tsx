@@ -96,13 +96,13 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
           <IconButton
             icon={Search}
             label={unitMapText.search}
-            onPress={() => router.push(routes.unitSearch(unit.id))}
+            onPress={() => router.navigate(routes.unitSearch(unit.id))}
           />
           {canEdit && (
             <IconButton
               icon={PencilRuler}
               label={mapText.editLayout}
-              onPress={() => router.push(routes.editLayout(unit.id))}
+              onPress={() => router.navigate(routes.editLayout(unit.id))}
             />
           )}
           <UnitMenu

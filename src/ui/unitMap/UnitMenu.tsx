@@ -2,26 +2,25 @@ import { router } from 'expo-router';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
-import type { Area, RecordLocation } from '@/core/records';
+import type { RecordLocation } from '@/core/records';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useInventory } from '@/hooks/useInventory';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
-import { mapText, unitMapText } from '@/i18n/map';
+import { unitMapText } from '@/i18n/map';
 import { recordText, selectionText, tagText } from '@/i18n/records';
 import { unitEditorText } from '@/i18n/units';
 import { ActionMenu } from '@/ui/components';
-import { AreaPicker } from '@/ui/map/AreaPicker';
 import { routes } from '@/ui/navigation/routes';
+import { SCAN_TO_PLACE_ACTION, ScanAreaPicker } from '@/ui/scan/ScanAreaPicker';
 
-import { createLinkAction, listBulkEntryActions } from './unitActions';
+import { createLinkAction, listBulkAddActions } from './unitActions';
 
 interface UnitMenuProps {
   /** The destination of the actions that add or place records. */
@@ -41,16 +40,14 @@ export function UnitMenu({
   const { areaCount, containerCount, itemCount, valueCents } = inventory.getTotals(unit.id);
   const [isAreaPickerOpen, setIsAreaPickerOpen] = useState(false);
 
-  const openScanToPlace = ({ id }: Area): void => router.push(routes.scanToPlace(id));
+  function startScanToPlace(): void {
+    if (area) router.navigate(routes.scanToPlace(area.id));
+    else setIsAreaPickerOpen(true);
+  }
 
-  const entryActions = [
-    ...listBulkEntryActions((area ?? unit).id, container?.id),
-    areaCount > 0 && {
-      label: unitMapText.scanToPlace,
-      icon: ScanLine,
-      onPress: () => (area ? openScanToPlace(area) : setIsAreaPickerOpen(true)),
-    },
-    createLinkAction(unitMapText.printLabels, Printer, routes.labels([unit.id])),
+  const addActions = listBulkAddActions((area ?? unit).id, container?.id);
+  const organizeActions = [
+    areaCount > 0 && { ...SCAN_TO_PLACE_ACTION, onPress: startScanToPlace },
     containerCount + itemCount > 0 && {
       label: selectionText.select,
       icon: ListChecks,
@@ -58,6 +55,7 @@ export function UnitMenu({
     },
   ];
   const outputActions = [
+    createLinkAction(unitMapText.printLabels, Printer, routes.labels([unit.id])),
     {
       ...createLinkAction(unitMapText.report, FileText, routes.unitReport(unit.id)),
       description: valueCents > 0 ? unitMapText.totalValue(formatMoney(valueCents)) : undefined,
@@ -70,22 +68,21 @@ export function UnitMenu({
       <ActionMenu
         title={unit.name}
         actions={[
-          ...(canEdit ? entryActions : []),
+          ...(canEdit ? addActions : []),
+          'separator',
+          ...(canEdit ? organizeActions : []),
           itemCount > 0 && { label: tagText.filter, icon: Tag, onPress: onFilter },
+          'separator',
           ...(canEdit ? outputActions : []),
-          isOwner && createLinkAction(recordText.history, History, routes.history()),
-          createLinkAction(unitMapText.sharing, Users, routes.unitSharing(unit.id)),
+          'separator',
           canEdit && createLinkAction(unitEditorText.editTitle, Pencil, routes.editUnit(unit.id)),
+          createLinkAction(unitMapText.sharing, Users, routes.unitSharing(unit.id)),
+          isOwner && createLinkAction(recordText.history, RotateCcwClock, routes.history()),
         ]}
       />
-      <AreaPicker
-        isVisible={isAreaPickerOpen}
-        title={unitMapText.chooseScanArea}
-        areas={inventory.listChildren(unit.id, 'area')}
-        describeArea={({ id }) => mapText.itemCount(inventory.getTotals(id).itemCount)}
-        onSelect={openScanToPlace}
-        onClose={() => setIsAreaPickerOpen(false)}
-      />
+      {isAreaPickerOpen && (
+        <ScanAreaPicker unitId={unit.id} onClose={() => setIsAreaPickerOpen(false)} />
+      )}
     </>
   );
 }

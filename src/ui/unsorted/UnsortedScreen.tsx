@@ -5,14 +5,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Totals } from '@/core/inventory';
 import type { Container, Item, Unit } from '@/core/records';
 import { countRecords } from '@/core/totals';
 import { useRepositories } from '@/hooks/useRepositories';
 import { itemText } from '@/i18n/items';
-import { describeContents, recordText, selectionText } from '@/i18n/records';
+import { recordText, selectionText } from '@/i18n/records';
 import { unsortedText } from '@/i18n/unsorted';
 import {
-  AppText,
   Button,
   EmptyState,
   GroupedRow,
@@ -33,22 +33,18 @@ import {
 } from '@/ui/records';
 import { spacing } from '@/ui/theme';
 
+import { UnitHeading } from './UnitHeading';
 import { useUnsortedRecords } from './useUnsortedRecords';
 
 type Row =
-  | { type: 'heading'; id: string; title: string; summary: string }
+  | { type: 'heading'; id: string; unit: Unit; totals: Totals }
   | { type: 'record'; id: string; record: Item | Container; isFirst: boolean; isLast: boolean };
 
 function buildUnitRows(unit: Unit, records: readonly (Item | Container)[]): Row[] {
   const unitRecords = records.filter(({ parentId }) => parentId === unit.id);
   if (unitRecords.length === 0) return [];
   return [
-    {
-      type: 'heading',
-      id: unit.id,
-      title: unit.name,
-      summary: describeContents(countRecords(unitRecords)),
-    },
+    { type: 'heading', id: unit.id, unit, totals: countRecords(unitRecords) },
     ...unitRecords.map((record, index): Row => ({
       type: 'record',
       id: record.id,
@@ -78,10 +74,7 @@ export function UnsortedScreen(): ReactElement {
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     return row.type === 'heading' ? (
-      <View style={styles.unitHeading}>
-        <SectionHeading title={row.title} />
-        <AppText variant="caption">{row.summary}</AppText>
-      </View>
+      <UnitHeading unit={row.unit} totals={row.totals} />
     ) : (
       <GroupedRow isFirst={row.isFirst} isLast={row.isLast}>
         <RecordRow record={row.record} selection={selection} />
@@ -173,5 +166,4 @@ function EmptyUnsortedScreen(): ReactElement {
 const styles = StyleSheet.create({
   selectButton: { paddingHorizontal: spacing.md },
   unnamedSection: { gap: spacing.sm, paddingBottom: spacing.sm },
-  unitHeading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

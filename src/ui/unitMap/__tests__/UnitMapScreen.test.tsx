@@ -83,6 +83,23 @@ test('adds an item to the selected area', async () => {
   expect(screen).toHavePathnameWithParams(`/item/new?parentId=${camping.id}`);
 });
 
+test('opens one form for a double tap on Add item', async () => {
+  await openMap();
+  const addButton = screen.getByRole('button', { name: 'Add item' });
+
+  fireEvent.press(addButton);
+  fireEvent.press(addButton);
+  await pressButton('Cancel');
+
+  expect(screen).toHavePathname(`/unit/${unit.id}`);
+});
+
+test('counts the containers of an area that has no items', async () => {
+  await openMap(unit, { records: [unit, camping, campingBox] });
+
+  expect(getCampingArea()).toHaveAccessibleName('Camping, 1 container');
+});
+
 test('shows the total value of the unit', async () => {
   await openMap();
 
@@ -93,7 +110,7 @@ test('asks for an area before Scan to place when none is selected', async () => 
   await openMap();
 
   await pressButton('More actions');
-  await pressButton('Scan to place');
+  await pressButton(/^Scan to place/);
   await pressButton(/^Kitchen/);
 
   expect(screen).toHavePathname(`/area/${sample.kitchen.id}/scan`);
@@ -144,4 +161,15 @@ test('a viewer gets no edit control, and a menu without Export', async () => {
   await screen.findByText('Filter by tag');
 
   expect(screen.queryAllByRole('button', { name: editControlName })).toEqual([]);
+});
+
+test.each([
+  { access: 'owner', expectedCount: 3 },
+  { access: 'view', expectedCount: 1 },
+])('separates the non-empty menu groups for $access access', async ({ access, expectedCount }) => {
+  await openMap(unit, { grants: [buildGrant(unit.id, { access })] });
+
+  await pressButton('More actions');
+
+  expect(await screen.findAllByTestId('menu-separator')).toHaveLength(expectedCount);
 });

@@ -33,6 +33,28 @@ test('lists Box 2 before Box 10', async () => {
   expect(labels.map((label) => label.props.children)).toEqual(['Box 2', 'Box 10']);
 });
 
+describe('Scan to place', () => {
+  test('opens for the chosen area', async () => {
+    await renderApp({ route: '/unsorted', records });
+
+    await pressButton(/^Scan to place/);
+    await pressButton(/^Camping/);
+
+    expect(screen).toHavePathname(`/area/${area.id}/scan`);
+  });
+
+  test.each([
+    ['without an area', { records: [unit, box, fan] }],
+    ['without an unplaced container', { records: [unit, area, fan] }],
+    ['to a viewer', { records, grants: [buildGrant(unit.id)] }],
+  ])('is not offered %s', async (_condition, seed) => {
+    await renderApp({ route: '/unsorted', ...seed });
+    await screen.findByText('Fan');
+
+    expect(screen.queryByText('Scan to place')).toBeNull();
+  });
+});
+
 describe('multi-select', () => {
   async function selectAll(options = {}) {
     const app = await renderApp({ route: '/unsorted', records, ...options });
