@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { checkLabelId } from '@/core/fieldRules';
 import { suggestNextLabelId } from '@/core/labelIds';
@@ -15,7 +15,7 @@ import { showToast, TextField } from '@/ui/components';
 import { FormScreen } from '@/ui/FormScreen';
 import { routes } from '@/ui/navigation/routes';
 import { LocationField, NoUnitScreen, useLocationChoice } from '@/ui/records';
-import { spacing } from '@/ui/theme';
+import { spacing, useFontScale } from '@/ui/theme';
 
 import { LabelIdRange } from './LabelIdRange';
 
@@ -49,7 +49,7 @@ export function BulkContainersScreen({ parentId }: { parentId?: string }): React
   const fieldStyle = {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+    flexBasis: MIN_FIELD_WIDTH * useFontScale(),
   };
   const [defaultValues] = useState(() => ({
     firstLabelId: suggestNextLabelId(inventory),

@@ -55,7 +55,10 @@ function RapidCaptureCamera({
     if (capture.itemIds.length === 0) return;
     showToast({
       message: captureText.addedCount(capture.itemIds.length),
-      action: { label: captureText.nameItems, onPress: () => router.push(routes.unnamedItems()) },
+      action: {
+        label: captureText.nameItems,
+        onPress: () => router.navigate(routes.unnamedItems()),
+      },
     });
   }
 

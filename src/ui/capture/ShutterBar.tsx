@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useInventory } from '@/hooks/useInventory';
 import { captureText } from '@/i18n/capture';
 import { commonText } from '@/i18n/common';
-import { Button, LiveText } from '@/ui/components';
+import { Button, LiveText, PressableOpacity } from '@/ui/components';
 import { PhotoThumbnail } from '@/ui/records';
-import {
-  createThemedStyles,
-  DISABLED_OPACITY,
-  MIN_TOUCH_TARGET,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from '@/ui/theme';
+import { createThemedStyles, DISABLED_OPACITY, MIN_TOUCH_TARGET, radii, spacing } from '@/ui/theme';
 
 const SHUTTER_SIZE = 76;
 
@@ -40,19 +33,14 @@ export function ShutterBar({
         <PhotoThumbnail photoId={lastPhoto?.id} size={MIN_TOUCH_TARGET} />
         <LiveText variant="caption">{captureText.addedCount(itemIds.length)}</LiveText>
       </View>
-      <Pressable
-        role="button"
+      <PressableOpacity
         aria-label={captureText.takePhoto}
         disabled={!canTakeShot}
-        onPress={() => onTakeShot()}
-        style={({ pressed }) => [
-          styles.shutterRing,
-          pressed && styles.pressed,
-          !canTakeShot && styles.disabled,
-        ]}
+        onPress={onTakeShot}
+        style={[styles.shutterRing, !canTakeShot && styles.disabled]}
       >
         <View style={styles.shutter} />
-      </Pressable>
+      </PressableOpacity>
       <View style={styles.end}>
         <Button
           variant="secondary"
@@ -80,6 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
   },
   shutter: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.primary },
-  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -80,7 +80,7 @@ export function QrCard({ container }: { container: Container }): ReactElement | 
             <Button
               variant="secondary"
               label={qrCardText.print}
-              onPress={() => router.push(routes.labels([id]))}
+              onPress={() => router.navigate(routes.labels([id]))}
               style={styles.button}
             />
             <Button

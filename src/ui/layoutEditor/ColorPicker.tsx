@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AREA_COLORS } from '@/core/records';
 import { AREA_COLOR_NAMES, layoutEditorText } from '@/i18n/map';
-import { Icon } from '@/ui/components';
-import { createThemedStyles, MIN_TOUCH_TARGET, PRESSED_OPACITY, radii } from '@/ui/theme';
+import { Icon, PressableOpacity } from '@/ui/components';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii } from '@/ui/theme';
 
 interface ColorPickerProps {
   value: string;
@@ -17,22 +17,18 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactElement
   return (
     <View role="radiogroup" aria-label={layoutEditorText.color} style={styles.group}>
       {AREA_COLORS.map((color) => (
-        <Pressable
+        <PressableOpacity
           key={color}
           role="radio"
           aria-label={AREA_COLOR_NAMES[color]}
           aria-checked={color === value}
           onPress={() => onChange(color)}
-          style={({ pressed }) => [
-            styles.option,
-            color === value && styles.selected,
-            pressed && styles.pressed,
-          ]}
+          style={[styles.option, color === value && styles.selected]}
         >
           <View style={[styles.swatch, { backgroundColor: color }]}>
             {color === value && <Icon icon={Check} color="labelText" />}
           </View>
-        </Pressable>
+        </PressableOpacity>
       ))}
     </View>
   );
@@ -49,6 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
   },
   selected: { borderColor: colors.textPrimary },
-  pressed: { opacity: PRESSED_OPACITY },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
 }));

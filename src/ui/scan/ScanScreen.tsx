@@ -27,7 +27,7 @@ export function ScanScreen(): ReactElement {
   function openContainer(container: Container): void {
     isLeavingRef.current = true;
     feedback.reportSuccess();
-    router.push(routes.container(container.id));
+    router.navigate(routes.container(container.id));
   }
 
   function handleScan(resolution: LabelResolution): void {

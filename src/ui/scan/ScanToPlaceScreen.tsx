@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LabelResolution } from '@/core/labels/labelLink';
 import type { Container } from '@/core/records';
@@ -11,11 +11,11 @@ import { commonText } from '@/i18n/common';
 import { scanToPlaceText } from '@/i18n/scan';
 import { CameraScreen } from '@/ui/camera/CameraScreen';
 import { useScanFeedback } from '@/ui/camera/useScanFeedback';
-import { AppText, Button, ButtonRow } from '@/ui/components';
+import { AppText, Button, ButtonRow, PressableOpacity } from '@/ui/components';
 import { MiniMap } from '@/ui/map/MiniMap';
 import { goBack } from '@/ui/navigation/goBack';
 import { LabelId, LocationLine, MissingRecordScreen, ViewOnlyScreen } from '@/ui/records';
-import { MIN_TOUCH_TARGET, PRESSED_OPACITY, spacing } from '@/ui/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@/ui/theme';
 
 import { usePlacements } from './usePlacements';
 
@@ -97,14 +97,13 @@ function UnplacedContainers({ containers, onPlace }: UnplacedContainersProps): R
         maintainVisibleContentPosition={{ disabled: true }}
         showsHorizontalScrollIndicator={false}
         renderItem={({ item: container }) => (
-          <Pressable
-            role="button"
+          <PressableOpacity
             aria-label={scanToPlaceText.place(container.labelId)}
             onPress={() => onPlace(container)}
-            style={({ pressed }) => [styles.container, pressed && styles.pressed]}
+            style={styles.container}
           >
             <LabelId text={container.labelId} size="medium" />
-          </Pressable>
+          </PressableOpacity>
         )}
       />
     </View>
@@ -121,5 +120,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: spacing.sm,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

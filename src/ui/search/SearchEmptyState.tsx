@@ -29,7 +29,7 @@ function getContent({
       icon: SearchIcon,
       title: searchText.noUnitTitle,
       message: recordText.noUnitMessage,
-      action: { label: recordText.createUnit, onPress: () => router.push(routes.newUnit()) },
+      action: { label: recordText.createUnit, onPress: () => router.navigate(routes.newUnit()) },
     };
   }
   if (query.trim() === '') {

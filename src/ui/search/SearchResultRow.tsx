@@ -29,7 +29,9 @@ interface SearchResultRowProps {
 function openResult({ record, location }: SearchRow): void {
   Keyboard.dismiss();
   const isOnMap = record.type === 'area' || location.area !== undefined;
-  router.push(isOnMap ? routes.unit(location.unit.id, record.id) : routes[record.type](record.id));
+  router.navigate(
+    isOnMap ? routes.unit(location.unit.id, record.id) : routes[record.type](record.id),
+  );
 }
 
 /** Returns the part of the tags or notes that matches a word which the name does not. */

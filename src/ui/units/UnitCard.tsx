@@ -48,7 +48,7 @@ export function UnitCard({ unit }: { unit: Unit }): ReactElement {
     <RowGroup>
       <ListRow
         hasChevron
-        onPress={() => router.push(routes.unit(unit.id))}
+        onPress={() => router.navigate(routes.unit(unit.id))}
         style={styles.row}
         leading={<MiniMap unit={unit} areas={areas} width={mapWidth} height={mapHeight} />}
         title={

@@ -25,7 +25,7 @@ export function UnitsScreen(): ReactElement {
     icon: Plus,
     onPress: () => {
       const isAtLimit = access.findLimitProblem({ unitCount: 1 }) !== undefined;
-      router.push(isAtLimit ? routes.plans('unitCount') : routes.newUnit());
+      router.navigate(isAtLimit ? routes.plans('unitCount') : routes.newUnit());
     },
   };
 
@@ -39,7 +39,7 @@ export function UnitsScreen(): ReactElement {
           <IconButton
             icon={Settings}
             label={unitsText.settings}
-            onPress={() => router.push(routes.settings())}
+            onPress={() => router.navigate(routes.settings())}
           />
         </>
       }
@@ -56,7 +56,7 @@ export function UnitsScreen(): ReactElement {
             variant="secondary"
             icon={FileInput}
             label={unitsText.import}
-            onPress={() => router.push(routes.import())}
+            onPress={() => router.navigate(routes.import())}
           />
         </EmptyState>
       ) : (
