@@ -90,6 +90,16 @@ test('the first successful sync after a new sign-in reopens the WebSocket', asyn
   expect(connectSpy).toHaveBeenCalledTimes(2);
 });
 
+test('connecting reports an account update, because an invitation may have been missed', async () => {
+  const { phone, connectSpy } = await startPhone();
+  const listener = jest.fn();
+  phone.services.subscribeToUpdates(listener);
+
+  connectSpy.mock.calls[0][0].onOpen();
+
+  expect(listener).toHaveBeenCalledWith({});
+});
+
 test('a share_revoked response starts a sync that removes the unit', async () => {
   const { unit, addMember } = await createScenario();
   const { member, revokeShare } = await addMember('view');

@@ -6,7 +6,7 @@ import { getBackoffDelayMs } from '../backoff';
 import type { SyncTrigger } from './syncScheduler';
 
 /**
- * Keeps a WebSocket open. Connecting also triggers a sync, since messages may have been missed.
+ * Keeps a WebSocket open. Connecting counts as a message, since some may have been missed.
  * Each of `reconnectTriggers` replaces the socket at once: a suspension or a new network ends it
  * silently, and the backoff can last minutes after an outage has ended.
  */
@@ -20,16 +20,18 @@ export function createLiveUpdateTrigger(
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
     let closeSocket: Unsubscribe;
 
+    function handleMessage(message: UpdateMessage): void {
+      onTrigger();
+      onMessage(message);
+    }
+
     function connect(): void {
       closeSocket = api.connectToUpdates({
         onOpen() {
           failureCount = 0;
-          onTrigger();
+          handleMessage({});
         },
-        onMessage(message) {
-          onTrigger();
-          onMessage(message);
-        },
+        onMessage: handleMessage,
         onClose() {
           failureCount += 1;
           reconnectTimer = setTimeout(connect, getBackoffDelayMs(failureCount));
