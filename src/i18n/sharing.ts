@@ -5,9 +5,10 @@ import { describeError } from './errors';
 
 export const sharingText = {
   title: 'Sharing',
-  signedOutMessage: 'Share a unit with family or movers, to view or to edit.',
-  premiumOnly:
-    'Inviting people needs Premium. Anyone already here can view the unit but not edit it.',
+  benefit: 'Share a unit with family or movers, to view or to edit.',
+  premiumOnlyTitle: 'Sharing comes with Premium',
+  editingPaused: 'Until you’re back on it, the people here can view this unit but not edit it.',
+  ownerNotPremium: 'The owner is no longer on Premium, so only they can edit this unit.',
   loadFailed: 'The list of people can’t be loaded',
   unitNotSynced: 'This unit hasn’t synced yet. It can be shared once it has.',
   people: (count: number) => `Shared with ${count} of ${MAX_MEMBERS_PER_UNIT} people`,
@@ -16,6 +17,7 @@ export const sharingText = {
   accessNames: { view: 'Can view', edit: 'Can edit' },
   changeAccess: { view: 'Make view only', edit: 'Allow editing' },
   invited: 'Invited',
+  pausedEditAccess: 'Can view for now',
   email: 'Invite by e-mail',
   emailHint: 'They don’t need a paid plan, or an account yet.',
   emailRequired: 'Enter their e-mail address.',

@@ -45,7 +45,7 @@ function InvitationCard({ invitation, onAnswered }: InvitationCardProps): ReactE
   return (
     <Card>
       <View>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" numberOfLines={2}>
           {invitation.unitName}
         </AppText>
         <AppText variant="secondary">

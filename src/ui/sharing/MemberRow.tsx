@@ -17,27 +17,32 @@ const ACCESS_ICONS = { view: Eye, edit: Pencil };
 
 interface MemberMenuProps {
   share: Share;
+  /** Without Premium the server treats every member as a viewer. */
+  isOwnerPremium: boolean;
   onChanged: () => Promise<unknown>;
 }
 
 export function MemberRow({
-  share,
   canManage,
-  onChanged,
+  ...menuProps
 }: MemberMenuProps & { canManage: boolean }): ReactElement {
+  const { share, isOwnerPremium } = menuProps;
   const isInvited = share.status === 'invited';
-  const accessName = sharingText.accessNames[share.access];
+  const accessName =
+    share.access === 'edit' && !isOwnerPremium
+      ? sharingText.pausedEditAccess
+      : sharingText.accessNames[share.access];
   return (
     <ListRow
       icon={isInvited ? Mail : UserRound}
       title={share.inviteeEmail}
       subtitle={isInvited ? `${sharingText.invited} · ${accessName}` : accessName}
-      trailing={canManage && <MemberMenu share={share} onChanged={onChanged} />}
+      trailing={canManage && <MemberMenu {...menuProps} />}
     />
   );
 }
 
-function MemberMenu({ share, onChanged }: MemberMenuProps): ReactElement {
+function MemberMenu({ share, isOwnerPremium, onChanged }: MemberMenuProps): ReactElement {
   const { api } = useAccountServices();
   const { dialogs } = useServices();
   const otherAccess = share.access === 'view' ? 'edit' : 'view';
@@ -65,7 +70,7 @@ function MemberMenu({ share, onChanged }: MemberMenuProps): ReactElement {
       title={share.inviteeEmail}
       label={sharingText.memberActions(share.inviteeEmail)}
       actions={[
-        {
+        (isOwnerPremium || otherAccess === 'view') && {
           label: sharingText.changeAccess[otherAccess],
           icon: ACCESS_ICONS[otherAccess],
           onPress: () => change.run(() => api.updateShare(share.unitId, share.id, otherAccess)),

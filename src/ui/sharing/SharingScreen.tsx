@@ -39,9 +39,11 @@ export function SharingScreen({ unitId }: { unitId: string }): ReactElement {
   const unit = useInventory().getRecordOfType('unit', unitId);
   if (!unit) return <MissingRecordScreen />;
   return (
-    <AccountGuard title={sharingText.title} message={sharingText.signedOutMessage}>
+    <AccountGuard title={sharingText.title} message={sharingText.benefit}>
       <Screen title={sharingText.title}>
-        <AppText variant="location">{unit.name}</AppText>
+        <AppText variant="location" numberOfLines={2}>
+          {unit.name}
+        </AppText>
         <SyncProblemBanner />
         <MemberList unit={unit} />
       </Screen>
@@ -52,9 +54,11 @@ export function SharingScreen({ unitId }: { unitId: string }): ReactElement {
 function MemberList({ unit }: { unit: Unit }): ReactElement {
   const { api } = useAccountServices();
   const { isOwner } = useUnitAccess(unit.id);
-  const isPremium = usePlan() === 'premium';
+  const plan = usePlan();
+  const grant = useStoreDocument(unitGrantsDocument)[unit.id];
+  const isOwnerPremium = (isOwner ? plan : grant?.ownerPlan) === 'premium';
   // A new unit's list loads again as soon as the unit has reached the server.
-  const isUnitSynced = unit.id in useStoreDocument(unitGrantsDocument);
+  const isUnitSynced = grant !== undefined;
   const query = useLiveQuery(['shares', unit.id, isUnitSynced], () => api.listShares(unit.id));
 
   if (!query.data) {
@@ -73,15 +77,27 @@ function MemberList({ unit }: { unit: Unit }): ReactElement {
   const { ownerEmail, shares } = query.data;
   return (
     <>
-      {isOwner && isPremium && <InviteForm unitId={unit.id} onInvited={query.refetch} />}
-      {isOwner && !isPremium && (
-        <Banner icon={Lock} message={sharingText.premiumOnly} actions={[SEE_PLANS_ACTION]} />
+      {isOwner && isOwnerPremium && <InviteForm unitId={unit.id} onInvited={query.refetch} />}
+      {isOwner && !isOwnerPremium && (
+        <Banner
+          icon={Lock}
+          title={sharingText.premiumOnlyTitle}
+          message={shares.length > 0 ? sharingText.editingPaused : sharingText.benefit}
+          actions={[SEE_PLANS_ACTION]}
+        />
       )}
+      {!isOwner && !isOwnerPremium && <Banner message={sharingText.ownerNotPremium} />}
       {isOwner && <SectionHeading title={sharingText.people(shares.length)} />}
       <RowGroup>
         <ListRow icon={UserRound} title={ownerEmail} subtitle={sharingText.owner} />
         {shares.map((share) => (
-          <MemberRow key={share.id} share={share} canManage={isOwner} onChanged={query.refetch} />
+          <MemberRow
+            key={share.id}
+            share={share}
+            canManage={isOwner}
+            isOwnerPremium={isOwnerPremium}
+            onChanged={query.refetch}
+          />
         ))}
       </RowGroup>
       {!isOwner && <LeaveButton unit={unit} />}
