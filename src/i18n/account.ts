@@ -53,6 +53,7 @@ export const inventoryMoveText = {
   accept: 'Move it',
   decline: 'Leave it',
   moved: 'Your inventory is now in this account.',
+  notMoved: 'Your inventory is safe on this phone. You can move it later in Settings.',
   failed:
     'The move didn’t finish, and nothing was lost. Free up space, then try again in Settings.',
   describeReminder: (unitNames: readonly string[]) =>

@@ -22,10 +22,9 @@ export function useInventoryMoveOffer(): (email: string) => Promise<void> {
       confirmLabel: inventoryMoveText.accept,
       cancelLabel: inventoryMoveText.decline,
     });
-    if (!isAccepted) return;
-
-    await sessionManager.moveSignedOutInventory();
-    showToast({ message: inventoryMoveText.moved });
+    if (isAccepted) await sessionManager.moveSignedOutInventory();
+    // On Android a tap outside the dialog declines too, and the inventory would seem to be lost.
+    showToast({ message: isAccepted ? inventoryMoveText.moved : inventoryMoveText.notMoved });
   }
 
   return (email) =>

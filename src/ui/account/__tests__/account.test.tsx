@@ -3,6 +3,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createTestServices } from '@/testing/createTestServices';
 import { buildItem, buildUnit } from '@/testing/recordBuilders';
 import { renderApp, restartApp, type RenderedApp } from '@/testing/renderApp';
+import { enterText, pressButton } from '@/testing/screenActions';
 
 import { createFakeServer } from '../../../../dev/api.fake';
 
@@ -27,24 +28,20 @@ async function renderSettings({ signedIn = false, hasInventory = false, isOfflin
 
 type Fixture = Awaited<ReturnType<typeof renderSettings>>;
 
-async function pressButton(app: RenderedApp, name: string | RegExp) {
-  await app.user.press(await screen.findByRole('button', { name }));
+async function requestCode(email = EMAIL) {
+  await pressButton(/^Sign in/);
+  await enterText('E-mail address', email);
+  await pressButton('Send code');
 }
 
-async function requestCode(app: RenderedApp, email = EMAIL) {
-  await pressButton(app, /^Sign in/);
-  await app.user.paste(screen.getByLabelText('E-mail address'), email);
-  await pressButton(app, 'Send code');
+async function submitCode(code = '') {
+  await enterText('Six-digit code', code);
+  await pressButton('Sign in');
 }
 
-async function submitCode(app: RenderedApp, code = '') {
-  await app.user.paste(await screen.findByLabelText('Six-digit code'), code);
-  await pressButton(app, 'Sign in');
-}
-
-async function signIn({ app, server }: Fixture) {
-  await requestCode(app);
-  await submitCode(app, server.getSignInCode(EMAIL));
+async function signIn({ server }: Fixture) {
+  await requestCode();
+  await submitCode(server.getSignInCode(EMAIL));
 }
 
 function listUnitNames(app: RenderedApp) {
@@ -64,27 +61,27 @@ describe('sign-in', () => {
   });
 
   test('refuses a malformed address at the field', async () => {
-    const { app } = await renderSettings();
+    await renderSettings();
 
-    await requestCode(app, 'sam.example.com');
+    await requestCode('sam.example.com');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
   });
 
   test('keeps the address when the device is offline', async () => {
-    const { app } = await renderSettings({ isOffline: true });
+    await renderSettings({ isOffline: true });
 
-    await requestCode(app);
+    await requestCode();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/offline/);
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(EMAIL);
   });
 
   test('refuses a wrong code at the field', async () => {
-    const { app } = await renderSettings();
-    await requestCode(app);
+    await renderSettings();
+    await requestCode();
 
-    await submitCode(app, '000000');
+    await submitCode('000000');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/wrong or has expired/);
   });
@@ -97,7 +94,7 @@ describe('sign-in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/free space/);
 
     storage.shouldFailWrite = () => false;
-    await pressButton(fixture.app, 'Sign in');
+    await pressButton('Sign in');
 
     expect(await screen.findByText(EMAIL)).toBeVisible();
   });
@@ -108,10 +105,10 @@ describe('sign-in', () => {
     app.services.platformSignIn.listProviders.mockResolvedValue(['apple', 'google']);
     app.services.platformSignIn.requestIdToken.mockResolvedValue(`fake-id-token:${EMAIL}`);
 
-    await pressButton(app, /^Sign in/);
+    await pressButton(/^Sign in/);
     await screen.findByText('Continue with Google');
     expect(screen.queryByLabelText('Continue with Apple')).toBeNull();
-    await pressButton(app, 'Continue with Google');
+    await pressButton('Continue with Google');
 
     expect(await screen.findByText(EMAIL)).toBeVisible();
   });
@@ -124,6 +121,15 @@ describe('sign-in', () => {
     await fixture.app.pressDialogButton('Move it');
 
     await waitFor(() => expect(listUnitNames(fixture.app)).toEqual(['Garage']));
+  });
+
+  test('says where a declined inventory is', async () => {
+    const fixture = await renderSettings({ hasInventory: true });
+    await signIn(fixture);
+
+    await fixture.app.pressDialogButton('Leave it');
+
+    expect(await screen.findByText(/move it later in Settings/)).toBeOnTheScreen();
   });
 
   test('repeats a declined offer in Settings', async () => {
@@ -149,7 +155,7 @@ describe('an expired session', () => {
   test('keeps the account’s data when sign-in is dismissed', async () => {
     const app = await expireSession();
 
-    await pressButton(app, 'Cancel');
+    await pressButton('Cancel');
 
     expect(screen).toHavePathname('/settings');
     expect(listUnitNames(app)).toEqual(['Garage']);
@@ -166,7 +172,7 @@ describe('Settings', () => {
   test('lists what exists only on the phone before removing it', async () => {
     const { app } = await renderSettings({ signedIn: true, hasInventory: true, isOffline: true });
 
-    await pressButton(app, 'Sign out');
+    await pressButton('Sign out');
     await app.pressDialogButton('Remove from this phone');
 
     expect((await app.findDialog()).message).toMatch(/The unit “Garage”\n• 2 changes/);
@@ -175,7 +181,7 @@ describe('Settings', () => {
   test('stays signed in when the removal is cancelled', async () => {
     const { app } = await renderSettings({ signedIn: true, hasInventory: true });
 
-    await pressButton(app, 'Sign out');
+    await pressButton('Sign out');
     await app.pressDialogButton('Remove from this phone');
     await app.pressDialogButton('Cancel');
 
@@ -185,7 +191,7 @@ describe('Settings', () => {
   test('deletes the account on the server and on the phone', async () => {
     const { app, server, userId } = await renderSettings({ signedIn: true, hasInventory: true });
 
-    await pressButton(app, 'Delete account');
+    await pressButton('Delete account');
     await app.pressDialogButton('Delete forever');
 
     expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
