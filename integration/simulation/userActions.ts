@@ -115,13 +115,13 @@ export class UserActions {
     if (!change) return;
     if (this.state.random.drawBoolean()) return this.discardChange(change);
     this.logEvent(`retry ${change.recordId}`);
-    await this.device.services.unsynced.retryChange(change.recordId);
+    await this.device.services.unsynced.retryChanges([change.recordId]);
   }
 
   async discardChange({ recordId }: UnsyncedChange) {
     const release = this.prepareUnsentRelease([recordId]);
     this.logEvent(`discard ${recordId}`);
-    await this.device.services.unsynced.discardChange(recordId);
+    await this.device.services.unsynced.discardChanges([recordId]);
     release();
   }
 

@@ -1,7 +1,9 @@
 import type { EditableField } from '@/core/differences';
+import type { Totals } from '@/core/inventory';
 import type { RecordType } from '@/core/records';
 
 import { formatCount } from './counts';
+import { describeContents } from './records';
 
 export const FIELD_NAMES: Record<EditableField, string> = {
   labelId: 'Label ID',
@@ -39,6 +41,16 @@ export const fieldValueText = {
   bounds: (size: string, left: string, top: string) =>
     `${size}, ${left} from the left and ${top} from the top`,
 };
+
+/** Returns "2 items, 3 photos", or an empty string when every count is zero. */
+export function describeContentsWithPhotos(counts: Totals): string {
+  return [
+    counts.areaCount + counts.containerCount + counts.itemCount > 0 && describeContents(counts),
+    counts.photoCount > 0 && formatCount(counts.photoCount, 'photo'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
 
 export const restoreText = {
   restoreCopy: 'Restore copy',

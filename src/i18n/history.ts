@@ -20,6 +20,7 @@ export const historyText = {
   expired: 'This change is no longer in your history.',
   entryTitle: 'Change',
   kinds: { edit: 'Edited', delete: 'Deleted', conflict: 'Replaced in a conflict' },
+  undeleted: 'Brought back',
   changedFields: (fieldNames: string[]) => `Changed: ${fieldNames.join(', ')}`,
   author: (email: string) => `by ${email || 'a deleted account'}`,
   you: 'you',

@@ -1,3 +1,6 @@
+import type { Totals } from '@/core/inventory';
+
+import { describeContentsWithPhotos } from './changes';
 import { formatCount, formatNumber } from './counts';
 
 export const syncText = {
@@ -12,6 +15,7 @@ export const syncText = {
     conflict: 'Review',
     error: 'Can’t sync',
     unsynced: 'Not synced',
+    uploadFailed: 'Check photos',
   },
   headings: {
     signedOut: 'Your inventory is on this phone only',
@@ -22,6 +26,7 @@ export const syncText = {
     conflict: 'Some changes need your review',
     error: 'Sync didn’t finish',
     unsynced: 'Some changes weren’t accepted',
+    uploadFailed: 'Some photos didn’t upload',
   },
   messages: {
     signedOut: 'Sign in to keep it safe and use it on your other devices.',
@@ -32,12 +37,13 @@ export const syncText = {
     conflict: 'They were changed in two places. Nothing is lost until you choose.',
     error: 'Your changes are safe on this phone.',
     unsynced: 'They are safe on this phone until you decide what to do with them.',
+    uploadFailed: 'They are safe on this phone. Everything else is synced.',
   },
   waiting: (count: number) => `${formatNumber(count)} waiting`,
-  signIn: 'Sign in',
   syncNow: 'Sync now',
   retrySync: 'Retry sync',
   reviewConflicts: 'Review conflicts',
+  reviewUnsynced: 'See the changes',
   lastSync: 'Last sync',
   never: 'Not yet',
   pendingChanges: 'Changes waiting',
@@ -56,6 +62,11 @@ export const syncText = {
   accountId: 'Account ID',
 };
 
+function describeDeletion(contentCounts: Totals): string {
+  const contents = describeContentsWithPhotos(contentCounts);
+  return contents ? `Delete it and its ${contents}` : 'Delete it';
+}
+
 export const conflictText = {
   title: 'Review changes',
   introduction:
@@ -67,11 +78,10 @@ export const conflictText = {
   deletedLocally: 'Deleted on this phone',
   deletedRemotely: 'Deleted on another device',
   keepWithRemoteChanges: 'Keep it, with the changes made there',
-  keepWithLocalChanges: (count: number) =>
-    count === 1 ? 'Keep it, with your change' : `Keep it, with your ${formatNumber(count)} changes`,
+  keepWithLocalChanges: 'Keep it, with your changes',
+  keepWithChangedContents: (contents: string) => `Keep it, with your changes inside: ${contents}`,
   ownerOnly: 'Only the unit’s owner can bring it back.',
-  delete: 'Delete it',
-  deleteWithContents: (contents: string) => `Delete it and its ${contents}`,
+  describeDeletion,
   chooseAllLocal: 'All from this phone',
   chooseAllRemote: 'All from other devices',
   chosenCount: (count: number, total: number) =>
@@ -80,6 +90,12 @@ export const conflictText = {
   applied: 'Your choices are saved. The backup is in Settings.',
   changedAgain: 'Some of these changed again while you were choosing. Please check them.',
 };
+
+function describeDiscard(contentCounts: Totals): string {
+  const contents = describeContentsWithPhotos(contentCounts);
+  const warning = 'No other device has a copy, so this can’t be undone.';
+  return contents ? `This also deletes what you added inside: ${contents}. ${warning}` : warning;
+}
 
 export const unsyncedText = {
   title: 'Not synced',
@@ -94,9 +110,11 @@ export const unsyncedText = {
     invalid: 'The server didn’t accept it.',
     waiting_for_move: 'Something you moved out of it hasn’t synced yet.',
   },
-  dependents: (count: number) => `With ${formatCount(count, 'thing')} inside.`,
   saveCopy: 'Save a copy',
+  retryAll: 'Retry all',
   discard: 'Discard',
-  discardTitle: 'Discard this change?',
-  discardMessage: 'It exists only on this phone, so this can’t be undone.',
+  discardAll: 'Discard all',
+  discardTitle: (changeCount: number) =>
+    changeCount === 1 ? 'Discard this change?' : `Discard ${formatNumber(changeCount)} changes?`,
+  describeDiscard,
 };

@@ -41,6 +41,7 @@ export function SessionProvider({ sessionManager, children }: SessionProviderPro
     () =>
       sessionManager.state.subscribe((state, previousState) => {
         if (state.account !== previousState.account) queryClient.clear();
+        else if (previousState.isExpired && !state.isExpired) void queryClient.invalidateQueries();
       }),
     [queryClient, sessionManager],
   );

@@ -8,7 +8,11 @@ export type { SyncTrigger } from './engine/syncScheduler';
 export type { SyncState, SyncStatus } from './engine/syncState';
 export type { PhotoQueueState } from './photos/photoQueue';
 export type { PhotoUploadState } from './photos/photoUploader';
-export { listConflictCards, type ConflictCard } from './review/conflictCards';
+export {
+  listConflictCards,
+  type ConflictCard,
+  type DeletedRemotelyCard,
+} from './review/conflictCards';
 export type { ConflictChoice, ConflictSide } from './review/conflictResolver';
 export { summarizeLocalOnlyData } from './review/localOnlyData';
 export {

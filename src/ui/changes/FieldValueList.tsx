@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EDITABLE_FIELDS, type EditableValues } from '@/core/differences';
-import type { InventoryRecord } from '@/core/records';
+import type { InventoryRecord, RecordType } from '@/core/records';
 import { countRecords } from '@/core/totals';
-import { FIELD_NAMES, fieldValueText } from '@/i18n/changes';
-import { describeContents } from '@/i18n/records';
+import { describeContentsWithPhotos, FIELD_NAMES, fieldValueText } from '@/i18n/changes';
 import { AppText } from '@/ui/components';
 import { spacing } from '@/ui/theme';
 
 import { useFieldFormatter } from './useFieldFormatter';
 
 interface FieldValueListProps {
+  recordType: RecordType;
   values: EditableValues;
   contents?: readonly InventoryRecord[];
   /** An empty value matters in an edit, where it means that the field was cleared. */
@@ -19,17 +19,17 @@ interface FieldValueListProps {
 }
 
 export function FieldValueList({
+  recordType,
   values,
   contents = [],
   showsEmptyValues,
 }: FieldValueListProps): ReactElement {
-  const formatField = useFieldFormatter();
+  const formatField = useFieldFormatter(recordType);
   const rows = EDITABLE_FIELDS.filter((field) => field in values)
     .map((field) => ({ name: FIELD_NAMES[field], text: formatField(field, values[field]) }))
     .filter(({ text }) => showsEmptyValues || text !== fieldValueText.empty);
-  if (contents.some(({ type }) => type !== 'photo')) {
-    rows.push({ name: fieldValueText.contents, text: describeContents(countRecords(contents)) });
-  }
+  const contentsText = describeContentsWithPhotos(countRecords(contents));
+  if (contentsText) rows.push({ name: fieldValueText.contents, text: contentsText });
 
   return (
     <View style={styles.list}>

@@ -54,7 +54,10 @@ export function RestoreCopyButton({
     } else if (access.listEditableUnits().length > 0) {
       setIsPickerOpen(true);
     } else {
-      const action = { label: recordText.createUnit, onPress: () => router.push(routes.newUnit()) };
+      const action = {
+        label: recordText.createUnit,
+        onPress: () => router.navigate(routes.newUnit()),
+      };
       showToast({ message: recordText.noUnitTitle, action });
     }
   }
@@ -100,9 +103,9 @@ function showCopy(inventory: Inventory, { recordId, missingPhotoCount }: CopyRes
   const hasContainers =
     inventory.getRecord(recordId)?.type === 'container' ||
     inventory.getTotals(recordId).containerCount > 0;
-  const printLabels = (): void => router.push(routes.labels([recordId]));
+  const printLabels = (): void => router.navigate(routes.labels([recordId]));
 
-  router.push(getRecordRoute(inventory, recordId));
+  router.navigate(getRecordRoute(inventory, recordId));
   showToast({
     message: restoreText.restored(hasContainers, missingPhotoCount),
     action: hasContainers ? { label: restoreText.printLabels, onPress: printLabels } : undefined,

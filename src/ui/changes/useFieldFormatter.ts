@@ -1,6 +1,6 @@
 import type { EditableField } from '@/core/differences';
 import type { Inventory } from '@/core/inventory';
-import type { Bounds, DoorSide, StackPosition } from '@/core/records';
+import type { Bounds, DoorSide, RecordType, StackPosition } from '@/core/records';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useInventory } from '@/hooks/useInventory';
 import { usePreferences } from '@/hooks/usePreferences';
@@ -8,16 +8,17 @@ import { fieldValueText } from '@/i18n/changes';
 import { STACK_POSITION_NAMES } from '@/i18n/directions';
 import { AREA_COLOR_NAMES } from '@/i18n/map';
 import { formatLength, formatSize } from '@/i18n/measurement';
-import { getDisplayName, getLocationName } from '@/i18n/records';
+import { getDisplayName, getLocationName, LOCATION_SEPARATOR } from '@/i18n/records';
 import { DOOR_SIDE_NAMES } from '@/i18n/units';
 
 export type FieldFormatter = (field: EditableField, value: unknown) => string;
 
-function describeParent(inventory: Inventory, parentId: string): string {
+function describeParent(inventory: Inventory, recordType: RecordType, parentId: string): string {
   const location = inventory.getLocation(parentId);
   if (location) {
+    if (recordType === 'area') return location.unit.name;
     const path = getLocationName(location, { includesUnit: true });
-    return location.container ? `${path} › ${location.container.labelId}` : path;
+    return location.container ? path + LOCATION_SEPARATOR + location.container.labelId : path;
   }
   const deletedParent = inventory.getStoredRecord(parentId);
   return deletedParent
@@ -26,7 +27,7 @@ function describeParent(inventory: Inventory, parentId: string): string {
 }
 
 /** Returns a function that writes a stored field value in the user's words and units. */
-export function useFieldFormatter(): FieldFormatter {
+export function useFieldFormatter(recordType: RecordType): FieldFormatter {
   const inventory = useInventory();
   const { lengthUnit } = usePreferences();
   const { formatMoney } = useCurrency();
@@ -35,7 +36,7 @@ export function useFieldFormatter(): FieldFormatter {
     if (value === null || value === undefined || value === '') return fieldValueText.empty;
     switch (field) {
       case 'parentId':
-        return describeParent(inventory, value as string);
+        return describeParent(inventory, recordType, value as string);
       case 'valueCents':
         return formatMoney(value as number);
       case 'tags':

@@ -84,10 +84,10 @@ function BackedUpRecordCard({
   const { backups } = useAccountServices().sync;
   return (
     <Card>
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" numberOfLines={2}>
         {getRecordTitle(record)}
       </AppText>
-      <FieldValueList values={record} contents={contents} />
+      <FieldValueList recordType={record.type} values={record} contents={contents} />
       <RestoreCopyButton
         variant="secondary"
         source={record}

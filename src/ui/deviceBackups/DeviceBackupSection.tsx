@@ -27,7 +27,7 @@ export function DeviceBackupSection(): ReactElement {
               title={formatDateTime(backup.createdAt)}
               subtitle={deviceBackupText.summary(backup.recordCount)}
               hasChevron
-              onPress={() => router.push(routes.deviceBackup(backup.id))}
+              onPress={() => router.navigate(routes.deviceBackup(backup.id))}
             />
           ))}
         </RowGroup>

@@ -10,16 +10,18 @@ import type { HistoryEntry } from '@/services/api/apiTypes';
 import { RecordSummaryRow } from '@/ui/changes/RecordSummaryRow';
 import { AppText } from '@/ui/components';
 
-function summarizeEntry({
-  kind,
-  before,
-  after,
-  beforePhotoIds,
-  afterPhotoIds,
-}: HistoryEntry): string {
-  if (kind !== 'edit' || !after) return historyText.kinds[kind];
+/** Empty for a delete, a plain undelete, and edits that cancel out within their hour. */
+export function listChangedFieldNames(entry: HistoryEntry): string[] {
+  const { before, after, beforePhotoIds, afterPhotoIds } = entry;
+  if (!after) return [];
   const fieldNames = listChangedFields(before, after).map(({ field }) => FIELD_NAMES[field]);
-  if (!isEqual(beforePhotoIds, afterPhotoIds)) fieldNames.push(historyText.photos);
+  return isEqual(beforePhotoIds, afterPhotoIds) ? fieldNames : [...fieldNames, historyText.photos];
+}
+
+function summarizeEntry(entry: HistoryEntry): string {
+  if (entry.kind !== 'edit') return historyText.kinds[entry.kind];
+  if (entry.before.deleted) return historyText.undeleted;
+  const fieldNames = listChangedFieldNames(entry);
   return fieldNames.length > 0 ? historyText.changedFields(fieldNames) : historyText.kinds.edit;
 }
 
@@ -34,6 +36,7 @@ export function HistoryEntryRow({ entry, onPress }: HistoryEntryRowProps): React
   return (
     <RecordSummaryRow
       record={entry.after ?? entry.before}
+      photoId={entry.afterPhotoIds[0] ?? entry.beforePhotoIds[0]}
       subtitle={
         <>
           <AppText variant="secondary" color={entry.kind === 'delete' ? 'danger' : 'textPrimary'}>

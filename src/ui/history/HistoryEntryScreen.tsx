@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 
 import { listChangedFields } from '@/core/differences';
@@ -24,7 +25,7 @@ import {
   SectionHeading,
 } from '@/ui/components';
 
-import { HistoryEntryRow } from './HistoryEntryRow';
+import { HistoryEntryRow, listChangedFieldNames } from './HistoryEntryRow';
 import { HistoryGuard } from './HistoryGuard';
 import { HistoryPhotos } from './HistoryPhotos';
 
@@ -72,10 +73,10 @@ function HistoryEntryContent({ entryId }: { entryId: string }): ReactElement {
       <RowGroup>
         <HistoryEntryRow entry={entry} />
       </RowGroup>
-      {entry.after ? (
+      {entry.after && listChangedFieldNames(entry).length > 0 ? (
         <ChangedValues entry={entry} after={entry.after} />
       ) : (
-        <DeletedValues {...query.data} />
+        <EarlierValues {...query.data} />
       )}
       <AppText variant="secondary">{historyText.keptUntil(formatDay(entry.expiresAt))}</AppText>
     </Screen>
@@ -89,8 +90,9 @@ function ChangedValues({
   entry: HistoryEntry;
   after: InventoryRecord;
 }): ReactElement {
-  const formatField = useFieldFormatter();
+  const formatField = useFieldFormatter(entry.recordType);
   const { before, beforePhotoIds, afterPhotoIds } = entry;
+  const havePhotosChanged = !isEqual(beforePhotoIds, afterPhotoIds);
   return (
     <>
       {listChangedFields(before, after).map(({ field, beforeValue, afterValue }) => {
@@ -105,7 +107,13 @@ function ChangedValues({
           />
         );
       })}
-      {beforePhotoIds.length + afterPhotoIds.length > 0 && (
+      {!havePhotosChanged && beforePhotoIds.length > 0 && (
+        <>
+          <SectionHeading title={historyText.photos} />
+          <HistoryPhotos photoIds={beforePhotoIds} />
+        </>
+      )}
+      {havePhotosChanged && (
         <Comparison
           title={historyText.photos}
           before={<HistoryPhotos photoIds={beforePhotoIds} />}
@@ -134,12 +142,12 @@ function Comparison({ title, before, after }: ComparisonProps): ReactElement {
   );
 }
 
-function DeletedValues({ entry, records: [, ...contents] }: HistoryDetail): ReactElement {
+function EarlierValues({ entry, records: [, ...contents] }: HistoryDetail): ReactElement {
   return (
     <>
       <SectionHeading title={historyText.before} />
       <Card>
-        <FieldValueList values={entry.before} contents={contents} />
+        <FieldValueList recordType={entry.recordType} values={entry.before} contents={contents} />
         {entry.beforePhotoIds.length > 0 && <HistoryPhotos photoIds={entry.beforePhotoIds} />}
       </Card>
     </>

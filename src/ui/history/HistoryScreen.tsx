@@ -6,9 +6,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccountServices } from '@/hooks/useAccountServices';
+import { useInventory } from '@/hooks/useInventory';
 import { historyText } from '@/i18n/history';
 import { QueryFallback } from '@/ui/changes/QueryFallback';
+import { getRecordTitle } from '@/ui/changes/RecordSummaryRow';
 import {
+  AppText,
   Banner,
   EmptyState,
   GroupedRow,
@@ -31,16 +34,24 @@ const FILTER_OPTIONS = [
 /** Lists the changes of the record `recordId`, or of the whole account if it is omitted. */
 export function HistoryScreen({ recordId }: { recordId?: string }): ReactElement {
   const [filter, setFilter] = useState('all');
+  const inventory = useInventory();
+  const record = recordId === undefined ? undefined : inventory.getStoredRecord(recordId);
   return (
     <HistoryGuard>
       <Screen title={historyText.title} layout="fixed">
         <View style={styles.filter}>
-          <SegmentedControl
-            label={historyText.filter}
-            options={FILTER_OPTIONS}
-            value={filter}
-            onChange={setFilter}
-          />
+          {record ? (
+            <AppText variant="location" numberOfLines={2}>
+              {getRecordTitle(record)}
+            </AppText>
+          ) : (
+            <SegmentedControl
+              label={historyText.filter}
+              options={FILTER_OPTIONS}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
         </View>
         <HistoryList key={filter} recordId={recordId} deletedOnly={filter === 'deleted'} />
       </Screen>
@@ -77,10 +88,12 @@ function HistoryList({
         <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
           <HistoryEntryRow
             entry={entry}
-            onPress={() => router.push(routes.historyEntry(entry.id))}
+            onPress={() => router.navigate(routes.historyEntry(entry.id))}
           />
         </GroupedRow>
       )}
+      // A new entry is prepended, and would otherwise be placed above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => {
         if (query.hasNextPage && query.isSuccess && !query.isFetching) void query.fetchNextPage();
       }}

@@ -28,7 +28,7 @@ export function HistorySection(): ReactElement {
             icon={Clock}
             title={historyText.open}
             hasChevron
-            onPress={() => router.push(routes.history())}
+            onPress={() => router.navigate(routes.history())}
           />
         </RowGroup>
       ) : (

@@ -6,5 +6,5 @@ import { routes } from '@/ui/navigation/routes';
 
 export const SEE_PLANS_ACTION: Action = {
   label: commonText.seePlans,
-  onPress: () => router.push(routes.plans()),
+  onPress: () => router.navigate(routes.plans()),
 };

@@ -42,7 +42,7 @@ export function useBilling(): Billing {
 
   const action = useAsyncAction(
     async (runRequest: (billing: BillingService) => Promise<string>) => {
-      if (!accountServices || isExpired) return router.push(routes.signIn());
+      if (!accountServices || isExpired) return router.navigate(routes.signIn());
       showToast({ message: await runRequest(accountServices.billing) });
       if (entitlementQuery.isError) await entitlementQuery.refetch();
     },

@@ -10,14 +10,11 @@ import { useSession, useSessionManager } from '@/hooks/useSession';
 import { inventoryMoveText, signInText } from '@/i18n/account';
 import { PLAN_NAMES } from '@/i18n/limits';
 import { settingsText } from '@/i18n/settings';
+import { SIGN_IN_ACTION } from '@/ui/account/signInAction';
 import { useInventoryMoveOffer } from '@/ui/account/useInventoryMoveOffer';
 import { Banner, ListRow, RowGroup, SectionHeading } from '@/ui/components';
 import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
 import { routes } from '@/ui/navigation/routes';
-
-function openSignIn(): void {
-  router.push(routes.signIn());
-}
 
 export function AccountSection(): ReactElement {
   const { account, isExpired } = useSession();
@@ -30,7 +27,7 @@ export function AccountSection(): ReactElement {
         <Banner
           tone="warning"
           message={signInText.expired}
-          actions={[{ label: settingsText.signInAgain, onPress: openSignIn }]}
+          actions={[{ label: settingsText.signInAgain, onPress: SIGN_IN_ACTION.onPress }]}
         />
       )}
       <RowGroup>
@@ -46,7 +43,7 @@ export function AccountSection(): ReactElement {
             icon={CircleUser}
             title={settingsText.signIn}
             subtitle={settingsText.signInBenefit}
-            onPress={openSignIn}
+            onPress={SIGN_IN_ACTION.onPress}
           />
         )}
         <ListRow
@@ -54,14 +51,14 @@ export function AccountSection(): ReactElement {
           icon={Layers}
           title={settingsText.plan}
           trailing={PLAN_NAMES[plan]}
-          onPress={() => router.push(routes.plans())}
+          onPress={() => router.navigate(routes.plans())}
         />
         {account && (
           <ListRow
             hasChevron
             icon={RefreshCw}
             title={settingsText.syncStatus}
-            onPress={() => router.push(routes.sync())}
+            onPress={() => router.navigate(routes.sync())}
           />
         )}
       </RowGroup>

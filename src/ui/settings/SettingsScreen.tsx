@@ -61,14 +61,14 @@ function DataSection(): ReactElement {
           icon={Download}
           title={settingsText.import}
           subtitle={settingsText.importDescription}
-          onPress={() => router.push(routes.import())}
+          onPress={() => router.navigate(routes.import())}
         />
         <ListRow
           hasChevron
           icon={Upload}
           title={settingsText.export}
           subtitle={settingsText.exportDescription}
-          onPress={() => router.push(routes.export())}
+          onPress={() => router.navigate(routes.export())}
         />
       </RowGroup>
     </>

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useSession } from '@/hooks/useSession';
 import { syncText } from '@/i18n/sync';
+import { SIGN_IN_ACTION } from '@/ui/account/signInAction';
 import { EmptyState, Screen } from '@/ui/components';
-import { routes } from '@/ui/navigation/routes';
 
 interface AccountGuardProps extends PropsWithChildren {
   title: string;
@@ -27,7 +26,7 @@ export function AccountGuard({
         icon={UserRound}
         title={syncText.headings.signedOut}
         message={message}
-        action={{ label: syncText.signIn, onPress: () => router.push(routes.signIn()) }}
+        action={SIGN_IN_ACTION}
       />
     </Screen>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { EditableField } from '@/core/differences';
-import type { Totals } from '@/core/inventory';
 import { FIELD_NAMES } from '@/i18n/changes';
-import { describeContents } from '@/i18n/records';
+import { formatDateTime } from '@/i18n/dates';
+import { describeRecords } from '@/i18n/records';
 import { conflictText } from '@/i18n/sync';
-import type { ConflictCard, ConflictSide } from '@/services/sync';
+import type { ConflictCard, ConflictSide, DeletedRemotelyCard } from '@/services/sync';
 import { ComparedText } from '@/ui/changes/ComparedText';
 import { getRecordTitle, RecordSummaryRow } from '@/ui/changes/RecordSummaryRow';
 import { useFieldFormatter, type FieldFormatter } from '@/ui/changes/useFieldFormatter';
@@ -13,9 +13,18 @@ import { AppText, RadioRow, RowGroup } from '@/ui/components';
 
 type CardContent = Record<ConflictSide, ReactNode> & { subject: string };
 
-function describeDeletion(counts: Totals): string {
-  const isEmpty = counts.areaCount + counts.containerCount + counts.itemCount === 0;
-  return isEmpty ? conflictText.delete : conflictText.deleteWithContents(describeContents(counts));
+function describeLocalChanges({ record, changedRecords }: DeletedRemotelyCard): string {
+  const contents = changedRecords.filter(({ id, type }) => id !== record.id && type !== 'photo');
+  return contents.length > 0
+    ? conflictText.keepWithChangedContents(describeRecords(contents))
+    : conflictText.keepWithLocalChanges;
+}
+
+/** Only a delete has a known time: the server stamps records, not their fields. */
+function getRemoteCaption(card: ConflictCard): string {
+  return card.kind === 'deleted_remotely' && card.deletedAt
+    ? `${conflictText.anotherDevice} · ${formatDateTime(card.deletedAt)}`
+    : conflictText.anotherDevice;
 }
 
 function getCardContent(card: ConflictCard, formatField: FieldFormatter): CardContent {
@@ -33,14 +42,14 @@ function getCardContent(card: ConflictCard, formatField: FieldFormatter): CardCo
     case 'deleted_locally':
       return {
         subject: conflictText.deletedLocally,
-        local: <AppText>{describeDeletion(card.contentCounts)}</AppText>,
+        local: <AppText>{conflictText.describeDeletion(card.contentCounts)}</AppText>,
         remote: <AppText>{conflictText.keepWithRemoteChanges}</AppText>,
       };
     case 'deleted_remotely':
       return {
         subject: conflictText.deletedRemotely,
-        local: <AppText>{conflictText.keepWithLocalChanges(card.changedRecords.length)}</AppText>,
-        remote: <AppText>{describeDeletion(card.contentCounts)}</AppText>,
+        local: <AppText>{describeLocalChanges(card)}</AppText>,
+        remote: <AppText>{conflictText.describeDeletion(card.contentCounts)}</AppText>,
       };
   }
 }
@@ -60,7 +69,7 @@ export function ConflictCardView({
   chosenSide,
   onChoose,
 }: ConflictCardViewProps): ReactElement {
-  const content = getCardContent(card, useFieldFormatter());
+  const content = getCardContent(card, useFieldFormatter(card.record.type));
   const canChooseLocal = canChooseSide(card, 'local');
   return (
     <RowGroup role="radiogroup" aria-label={`${getRecordTitle(card.record)}: ${content.subject}`}>
@@ -74,7 +83,7 @@ export function ConflictCardView({
         onPress={() => onChoose('local')}
       />
       <RadioRow
-        caption={conflictText.anotherDevice}
+        caption={getRemoteCaption(card)}
         title={content.remote}
         isSelected={chosenSide === 'remote'}
         onPress={() => onChoose('remote')}

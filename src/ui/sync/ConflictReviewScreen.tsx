@@ -44,7 +44,7 @@ function ConflictReview(): ReactElement {
   const cards = useStoreQuery(listConflictCards);
   const [choicesByKey, setChoicesByKey] = useState<Record<string, ConflictChoice>>({});
 
-  /** A choice lapses when a sync changes what its card shows. */
+  /** A choice is invalidated when a sync changes what its card shows. */
   function findChoice(card: ConflictCard): ConflictChoice | undefined {
     const choice = choicesByKey[card.key];
     return isEqual(choice?.card, card) ? choice : undefined;

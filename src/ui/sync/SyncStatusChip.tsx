@@ -28,7 +28,7 @@ export function SyncStatusChip(): ReactElement {
       aria-label={syncText.chipLabel(summary)}
       icon={icon}
       tone={needsAction ? 'danger' : 'neutral'}
-      onPress={() => router.push(routes.sync())}
+      onPress={() => router.navigate(routes.sync())}
     />
   );
 }

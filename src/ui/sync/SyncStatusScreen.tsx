@@ -14,6 +14,7 @@ import { AccountGuard } from './AccountGuard';
 import { PhotoUploadNotices } from './PhotoUploadNotices';
 import { SupportDetails } from './SupportDetails';
 import { STATUS_APPEARANCE, useDisplayStatus } from './useDisplayStatus';
+import { useSyncActions } from './useSyncActions';
 
 export function SyncStatusScreen(): ReactElement {
   return (
@@ -27,12 +28,8 @@ function SyncStatusContent(): ReactElement {
   const { engine } = useAccountServices().sync;
   const state = useStore(engine.state);
   const status = useDisplayStatus();
-  const hasConflicts = state.conflictCount > 0;
+  const { syncAction, reviewAction } = useSyncActions();
   const cause = status === 'error' && state.lastError && describeErrorCode(state.lastError.code);
-  const syncAction =
-    status === 'expired'
-      ? { label: syncText.signIn, onPress: () => router.push(routes.signIn()) }
-      : { label: state.lastError ? syncText.retrySync : syncText.syncNow, onPress: engine.syncNow };
 
   return (
     <Screen
@@ -41,15 +38,10 @@ function SyncStatusContent(): ReactElement {
         <BottomBar>
           <Button
             {...syncAction}
-            variant={hasConflicts ? 'secondary' : 'primary'}
+            variant={reviewAction ? 'secondary' : 'primary'}
             isLoading={state.status === 'syncing'}
           />
-          {hasConflicts && (
-            <Button
-              label={syncText.reviewConflicts}
-              onPress={() => router.push(routes.conflicts())}
-            />
-          )}
+          {reviewAction && <Button {...reviewAction} />}
         </BottomBar>
       }
     >
@@ -71,7 +63,7 @@ function SyncStatusContent(): ReactElement {
             title={unsyncedText.title}
             trailing={formatNumber(state.unsyncedCount)}
             hasChevron
-            onPress={() => router.push(routes.unsynced())}
+            onPress={() => router.navigate(routes.unsynced())}
           />
         )}
       </RowGroup>

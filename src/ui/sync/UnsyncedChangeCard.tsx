@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAccountServices } from '@/hooks/useAccountServices';
-import { useServices } from '@/hooks/useServices';
 import { RECORD_TYPE_NAMES } from '@/i18n/changes';
 import { commonText } from '@/i18n/common';
 import { unsyncedText } from '@/i18n/sync';
@@ -11,40 +10,32 @@ import { FieldValueList } from '@/ui/changes/FieldValueList';
 import { getRecordTitle } from '@/ui/changes/RecordSummaryRow';
 import { RestoreCopyButton } from '@/ui/changes/RestoreCopyButton';
 import { AppText, Button, ButtonRow, Card } from '@/ui/components';
-import { useAsyncAction } from '@/ui/hooks/useAsyncAction';
 import { SEE_PLANS_ACTION } from '@/ui/plans/seePlansAction';
 
-export function UnsyncedChangeCard({ change }: { change: UnsyncedChange }): ReactElement {
-  const { unsynced } = useAccountServices().sync;
-  const { dialogs } = useServices();
-  const { recordId, recordType, record, dependentCount } = change;
+import { useUnsyncedActions } from './useUnsyncedActions';
 
-  const retry = useAsyncAction(() => unsynced.retryChange(recordId));
-  const discard = useAsyncAction(async () => {
-    const isConfirmed = await dialogs.confirm({
-      title: unsyncedText.discardTitle,
-      message: unsyncedText.discardMessage,
-      confirmLabel: unsyncedText.discard,
-      isDestructive: true,
-    });
-    if (isConfirmed) await unsynced.discardChange(recordId);
-  });
+export function UnsyncedChangeCard({ change }: { change: UnsyncedChange }): ReactElement {
+  const { recordId, recordType, record } = change;
+  const { unsynced } = useAccountServices().sync;
+  const { retry, discard } = useUnsyncedActions([change]);
 
   return (
     <Card>
       <View>
         <AppText variant="caption">{unsyncedText.actions[change.action]}</AppText>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" numberOfLines={2}>
           {record ? getRecordTitle(record) : RECORD_TYPE_NAMES[recordType]}
         </AppText>
-        {dependentCount > 0 && (
-          <AppText variant="secondary">{unsyncedText.dependents(dependentCount)}</AppText>
-        )}
         <AppText variant="secondary" color="danger">
           {unsyncedText.reasons[change.reason]}
         </AppText>
       </View>
-      <FieldValueList values={change.values} showsEmptyValues={change.action === 'edit'} />
+      <FieldValueList
+        recordType={recordType}
+        values={change.values}
+        contents={change.dependents}
+        showsEmptyValues={change.action === 'edit'}
+      />
       <ButtonRow>
         {change.canRetry && (
           <Button variant="secondary" label={commonText.retry} onPress={retry.run} />

@@ -5,10 +5,11 @@ import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { unsyncedText } from '@/i18n/sync';
 import { listUnsyncedChanges } from '@/services/sync';
 import { CardList } from '@/ui/changes/CardList';
-import { AppText, EmptyState, Screen } from '@/ui/components';
+import { AppText, Button, ButtonRow, EmptyState, Screen } from '@/ui/components';
 
 import { AccountGuard } from './AccountGuard';
 import { UnsyncedChangeCard } from './UnsyncedChangeCard';
+import { useUnsyncedActions } from './useUnsyncedActions';
 
 export function UnsyncedScreen(): ReactElement {
   return (
@@ -22,6 +23,7 @@ export function UnsyncedScreen(): ReactElement {
 
 function UnsyncedList(): ReactElement {
   const changes = useStoreQuery(listUnsyncedChanges);
+  const { retry, discard } = useUnsyncedActions(changes);
   if (changes.length === 0) {
     return (
       <EmptyState
@@ -33,7 +35,19 @@ function UnsyncedList(): ReactElement {
   }
   return (
     <CardList
-      header={<AppText>{unsyncedText.introduction}</AppText>}
+      header={
+        <>
+          <AppText>{unsyncedText.introduction}</AppText>
+          {changes.length > 1 && (
+            <ButtonRow>
+              {changes.some(({ canRetry }) => canRetry) && (
+                <Button variant="secondary" label={unsyncedText.retryAll} onPress={retry.run} />
+              )}
+              <Button variant="danger" label={unsyncedText.discardAll} onPress={discard.run} />
+            </ButtonRow>
+          )}
+        </>
+      }
       data={changes}
       keyExtractor={(change) => change.recordId}
       renderItem={({ item: change }) => <UnsyncedChangeCard change={change} />}

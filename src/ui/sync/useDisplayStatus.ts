@@ -6,11 +6,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { useSession } from '@/hooks/useSession';
-import { useSyncState } from '@/hooks/useSyncState';
+import { usePhotoQueueState, useSyncState } from '@/hooks/useSyncState';
 import type { SyncStatus } from '@/services/sync';
 import type { IconComponent } from '@/ui/components';
 
-export type DisplayStatus = SyncStatus | 'signedOut' | 'expired' | 'unsynced';
+export type DisplayStatus = SyncStatus | 'signedOut' | 'expired' | 'unsynced' | 'uploadFailed';
 
 export const STATUS_APPEARANCE: Record<
   DisplayStatus,
@@ -24,15 +24,18 @@ export const STATUS_APPEARANCE: Record<
   error: { icon: CloudAlert, needsAction: true },
   conflict: { icon: TriangleAlert, needsAction: true },
   unsynced: { icon: TriangleAlert, needsAction: true },
+  uploadFailed: { icon: CloudAlert, needsAction: true },
 };
 
 /** Refines the engine's status so that "Synced" appears only when nothing is left to send. */
 export function useDisplayStatus(): DisplayStatus {
   const { isExpired } = useSession();
   const state = useSyncState();
+  const uploadStates = new Set(Object.values(usePhotoQueueState()?.uploads ?? {}));
   if (!state) return 'signedOut';
   if (isExpired) return 'expired';
   if (state.status !== 'idle') return state.status;
   if (state.unsyncedCount > 0) return 'unsynced';
-  return state.pendingCount > 0 ? 'syncing' : 'idle';
+  if (uploadStates.has('failed') || uploadStates.has('over_quota')) return 'uploadFailed';
+  return state.pendingCount > 0 || uploadStates.has('pending') ? 'syncing' : 'idle';
 }

@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactElement {
             <Button
               variant="secondary"
               label={welcomeText.signIn}
-              onPress={() => router.push(routes.signIn())}
+              onPress={() => router.navigate(routes.signIn())}
             />
           </View>
         </BottomBar>

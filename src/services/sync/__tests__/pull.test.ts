@@ -147,13 +147,14 @@ describe('an own unit that the server neither lists nor reports as purged', () =
     const { phone, unit, item } = await loseUnit();
 
     expect(phone.getRecord(item.id)).toBeDefined();
-    expect(phone.listUnsynced()).toMatchObject([{ recordId: unit.id, dependentCount: 4 }]);
+    expect(phone.listUnsynced()).toMatchObject([{ recordId: unit.id }]);
+    expect(phone.listUnsynced()[0].dependents).toHaveLength(4);
   });
 
   test('is sent with its contents after Retry', async () => {
     const { server, phone, unit } = await loseUnit();
 
-    await phone.services.unsynced.retryChange(unit.id);
+    await phone.services.unsynced.retryChanges([unit.id]);
     await phone.sync();
 
     expect(server.database.listRows()).toHaveLength(5);

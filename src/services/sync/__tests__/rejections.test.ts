@@ -29,7 +29,7 @@ describe('a rejected edit', () => {
     await syncInOrder(member, phone);
     expect(phone.getRecord(item.id)).toMatchObject({ notes: 'original' });
 
-    await member.services.unsynced.retryChange(item.id);
+    await member.services.unsynced.retryChanges([item.id]);
     await syncInOrder(member, phone);
 
     expect(phone.getRecord(item.id)).toMatchObject({ notes: 'from member' });
@@ -59,7 +59,7 @@ describe('a rejected edit', () => {
   test("shows the server's values again after Discard", async () => {
     const { member, item } = await rejectEdit();
 
-    await member.services.unsynced.discardChange(item.id);
+    await member.services.unsynced.discardChanges([item.id]);
 
     expect(member.getRecord(item.id)).toMatchObject({ notes: 'original', quantity: 1 });
     expect(member.getState()).toMatchObject({ pendingCount: 0, unsyncedCount: 0 });
@@ -85,7 +85,11 @@ describe('a unit past the plan limit', () => {
 
     expect(isUnitLocalOnly(phone.store, extraUnit.id)).toBe(true);
     expect(phone.listUnsynced()).toMatchObject([
-      { recordId: extraUnit.id, reason: 'plan_limit', dependentCount: 2 },
+      {
+        recordId: extraUnit.id,
+        reason: 'plan_limit',
+        dependents: [{ type: 'container' }, { type: 'item' }],
+      },
     ]);
   });
 
@@ -111,7 +115,7 @@ describe('a unit past the plan limit', () => {
     const { phone, container, item, extraUnit } = await rejectSecondUnit();
     await phone.moveRecord(item.id, extraUnit.id);
 
-    await phone.services.unsynced.discardChange(extraUnit.id);
+    await phone.services.unsynced.discardChanges([extraUnit.id]);
 
     expect(phone.getRecord(item.id)).toMatchObject({ parentId: container.id });
     expect(phone.store.listUnsyncedEntries()).toEqual([]);

@@ -34,6 +34,8 @@ export interface DeletedRemotelyCard extends BaseCard {
   kind: 'deleted_remotely';
   contentCounts: Totals;
   changedRecords: InventoryRecord[];
+  /** When the server accepted the delete. Absent until a pull has brought the deleted record. */
+  deletedAt?: string;
   /** False if only the owner may undelete `record`. */
   canKeep: boolean;
 }
@@ -79,6 +81,7 @@ function listDeletedRemotelyCards(
     const deletedId = deletedRecordIds?.[0];
     const changedRecord = deletedId && getStoredRecord(id);
     if (!changedRecord) continue;
+    const deletedCopy = store.getEntry(deletedId)?.server;
     const card: DeletedRemotelyCard = cardsByDeletedId.get(deletedId) ?? {
       kind: 'deleted_remotely',
       key: `${deletedId}:deleted_remotely`,
@@ -86,6 +89,7 @@ function listDeletedRemotelyCards(
       record: getStoredRecord(deletedId) ?? changedRecord,
       contentCounts: getTotals(deletedId),
       changedRecords: [],
+      deletedAt: deletedCopy?.deleted ? deletedCopy.updatedAt : undefined,
       canKeep: !isSharedUnit(store, deletedId),
     };
     card.changedRecords.push(changedRecord);

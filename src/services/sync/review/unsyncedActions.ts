@@ -18,18 +18,18 @@ export class UnsyncedActions {
     private readonly copyRecords: CopyRecords,
   ) {}
 
-  /** Queues the change for the next sync. Does nothing if it has left the list. */
-  retryChange(recordId: string): Promise<void> {
-    return this.updateListedEntry(recordId, (transaction, entry, change) => {
+  /** Queues the changes for the next sync. A change that has left the list is skipped. */
+  retryChanges(recordIds: readonly string[]): Promise<void> {
+    return this.updateListedEntries(recordIds, (transaction, entry, change) => {
       if (change.canRetry) transaction.setEntry(unblockEntry(entry));
     });
   }
 
-  /** Reverts the record to the server's state. Does nothing if the change has left the list. */
-  discardChange(recordId: string): Promise<void> {
-    return this.updateListedEntry(recordId, (transaction, entry, change) => {
+  /** Reverts the records to the server's state. A change that has left the list is skipped. */
+  discardChanges(recordIds: readonly string[]): Promise<void> {
+    return this.updateListedEntries(recordIds, (transaction, entry, change) => {
       if (isLocalCreate(entry)) {
-        discardCreate(transaction, this.store.getInventory(), recordId);
+        discardCreate(transaction, this.store.getInventory(), entry.id);
         return;
       }
       const isRejected = change.reason !== 'waiting_for_move';
@@ -40,27 +40,25 @@ export class UnsyncedActions {
 
   /** Saves the change as new records under `parentId`, which a unit omits, and then discards it. */
   async saveCopy(recordId: string, parentId?: string): Promise<CopyResult> {
-    const change = this.findChange(recordId);
+    const change = listUnsyncedChanges(this.store).find((each) => each.recordId === recordId);
     if (!change?.canSaveCopy) return throwNotFound(recordId);
     const result = change.record
       ? await this.copyRecords(this.listUnacceptedRecords(change.record), parentId)
       : await this.createFromValues(change, parentId ?? throwNotFound(recordId));
-    await this.discardChange(recordId);
+    await this.discardChanges([recordId]);
     return result;
   }
 
-  private findChange(recordId: string): UnsyncedChange | undefined {
-    return listUnsyncedChanges(this.store).find((change) => change.recordId === recordId);
-  }
-
-  private updateListedEntry(
-    recordId: string,
-    update: (transaction: Transaction, entry: RecordEntry, change: UnsyncedChange) => void,
+  private updateListedEntries(
+    recordIds: readonly string[],
+    updateEntry: (transaction: Transaction, entry: RecordEntry, change: UnsyncedChange) => void,
   ): Promise<void> {
+    const selectedIds = new Set(recordIds);
     return this.store.commit((transaction) => {
-      const change = this.findChange(recordId);
-      const entry = transaction.getEntry(recordId);
-      if (change && entry) update(transaction, entry, change);
+      for (const change of listUnsyncedChanges(this.store)) {
+        const entry = transaction.getEntry(change.recordId);
+        if (entry && selectedIds.has(entry.id)) updateEntry(transaction, entry, change);
+      }
     });
   }
 

@@ -29,7 +29,7 @@ export interface UnsyncedChange {
   action: 'create' | 'edit' | 'delete';
   reason: UnsyncedReason;
   /** Records inside an unaccepted create. They wait for it and have no row of their own. */
-  dependentCount: number;
+  dependents: InventoryRecord[];
   canRetry: boolean;
   canSaveCopy: boolean;
 }
@@ -74,7 +74,7 @@ function describeEntry(store: RecordStore, entry: RecordEntry): UnsyncedChange |
     values,
     action: getAction(entry),
     reason,
-    dependentCount: countDependents(store, entry.id),
+    dependents: listDependents(store, entry.id),
     canRetry: record !== undefined && reason !== 'waiting_for_move' && !isLostSharedUnit,
     canSaveCopy: (isCreate || isCopyableEdit) && reason !== 'plan_limit' && !isLostSharedUnit,
   };
@@ -85,11 +85,11 @@ function getAction(entry: RecordEntry): UnsyncedChange['action'] {
   return isLocalCreate(entry) ? 'create' : 'edit';
 }
 
-function countDependents(store: RecordStore, id: string): number {
-  if (!isLocalCreate(store.getEntry(id))) return 0;
+function listDependents(store: RecordStore, id: string): InventoryRecord[] {
+  if (!isLocalCreate(store.getEntry(id))) return [];
   return store
     .getInventory()
     .listStoredChildren(id)
     .filter((child) => !child.deleted)
-    .reduce((count, child) => count + 1 + countDependents(store, child.id), 0);
+    .flatMap((child) => [child, ...listDependents(store, child.id)]);
 }
