@@ -8,6 +8,7 @@ import {
   expect,
   openApp,
   openSignedInApp,
+  pressButton,
   pressDialogButton,
   signIn,
   submitSignInForm,
@@ -16,10 +17,6 @@ import {
 
 const getUnitCard = (page: Page) => page.getByRole('button', { name: /^Unit 214/ });
 const getEmptyState = (page: Page) => page.getByRole('heading', { name: 'Create your first unit' });
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Starts and ends in Settings. */
 async function signInFromSettings(page: Page, server: DevServer, email: string) {

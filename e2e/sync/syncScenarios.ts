@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildItem, buildUnit } from '@/testing/recordBuilders';
 
 import {
+  createSidewaysPhoto,
   createTestEmail,
   editItemField,
   expect,
@@ -10,10 +11,12 @@ import {
   getVisibleText,
   openRecentItem,
   openSignedInApp,
+  pickFiles,
   pressButton,
   signIn,
   waitUntilSynced,
 } from '../support';
+import { submitForm } from '../support/map';
 
 /** Ends with `page` and the returned page on the Units screen of one account, which has one item. */
 export async function openTwoDevices({ page, server, createDevice }): Promise<Page> {
@@ -50,6 +53,22 @@ export async function deleteItemOffline(page: Page) {
   await openRecentItem(page, 'Lantern');
   await pressButton(page, 'Delete item');
   await expect(getSyncChip(page)).toContainText('1 waiting');
+}
+
+/** Ends on the unit's map. The area gets the same default position on every device. */
+export async function addAreaOffline(page: Page, name: string) {
+  await page.context().setOffline(true);
+  await pressButton(page, /^Unit 214/);
+  await pressButton(page, 'Add area');
+  await submitForm(page, { Name: name }, 'Add');
+  await pressButton(page, 'Done');
+  await expect(getVisibleText(page, 'Layout saved')).toBeVisible();
+}
+
+export async function addItemWithPhoto(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Add' }).click();
+  await pickFiles(page.getByRole('button', { name: 'Gallery' }), [await createSidewaysPhoto()]);
+  await submitForm(page, { Name: name });
 }
 
 /** Ends on the conflict review of `secondPage`. */

@@ -1,18 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import {
-  createSidewaysPhoto,
   expect,
+  getButton,
   getSyncChip,
   getVisibleText,
   openRecentItem,
-  pickFiles,
   pressButton,
   pressDialogButton,
   test as base,
   waitUntilSynced,
 } from '../support';
+import { getMapAreas } from '../support/map';
 import {
+  addAreaOffline,
+  addItemWithPhoto,
   applyChoice,
   createNotesConflict,
   deleteItemOffline,
@@ -98,11 +100,25 @@ test('a delete that syncs after an edit applies once confirmed', async ({ page, 
   await expect(getItemRow(otherPage)).toBeHidden();
 });
 
+test('areas that overlap after a merge are kept, and Fix layout separates them on both devices', async ({
+  page,
+  otherPage,
+}) => {
+  await addAreaOffline(page, 'Camping');
+  await addAreaOffline(otherPage, 'Tools');
+  await page.context().setOffline(false);
+  await otherPage.context().setOffline(false);
+  await expect(getButton(otherPage, 'Fix layout')).toBeVisible();
+
+  await pressButton(page, 'Fix layout');
+  await pressButton(page, 'Done');
+
+  await expect(getButton(otherPage, 'Fix layout')).toBeHidden();
+  await expect(getMapAreas(otherPage)).toHaveCount(2);
+});
+
 test('the other device shows a thumbnail without a connection', async ({ page, otherPage }) => {
-  await page.getByRole('tab', { name: 'Add' }).click();
-  await pickFiles(page.getByRole('button', { name: 'Gallery' }), [await createSidewaysPhoto()]);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Camp stove');
-  await pressButton(page, 'Save');
+  await addItemWithPhoto(page, 'Camp stove');
   const itemRow = otherPage.getByRole('button', { name: 'Camp stove' });
   await expect(itemRow.locator('img')).toBeVisible();
 
