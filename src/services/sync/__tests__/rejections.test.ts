@@ -121,6 +121,18 @@ describe('a unit past the plan limit', () => {
     expect(phone.store.listUnsyncedEntries()).toEqual([]);
   });
 
+  test('can be discarded together with a delete that waits for a move into it', async () => {
+    const { phone, tablet, container, item, extraUnit } = await rejectSecondUnit();
+    await phone.moveRecord(item.id, extraUnit.id);
+    await phone.deleteRecord(container.id);
+
+    await phone.services.unsynced.discardChanges([extraUnit.id, container.id]);
+    await syncInOrder(phone, tablet);
+
+    expect(tablet.getRecord(item.id)).toMatchObject({ parentId: container.id });
+    expect(phone.store.listUnsyncedEntries()).toEqual([]);
+  });
+
   test('is part of the summary of what exists only on this phone', async () => {
     const { phone, item } = await rejectSecondUnit();
     await addPhoto(phone, item.id);

@@ -55,9 +55,15 @@ export class UnsyncedActions {
   ): Promise<void> {
     const selectedIds = new Set(recordIds);
     return this.store.commit((transaction) => {
-      for (const change of listUnsyncedChanges(this.store)) {
+      const changes = listUnsyncedChanges(this.store).filter(({ recordId }) =>
+        selectedIds.has(recordId),
+      );
+      // Deletes go first: discarding a move turns a delete that still waits for it into a conflict.
+      const deletes = changes.filter(({ action }) => action === 'delete');
+      const otherChanges = changes.filter(({ action }) => action !== 'delete');
+      for (const change of [...deletes, ...otherChanges]) {
         const entry = transaction.getEntry(change.recordId);
-        if (entry && selectedIds.has(entry.id)) updateEntry(transaction, entry, change);
+        if (entry) updateEntry(transaction, entry, change);
       }
     });
   }
