@@ -12,7 +12,7 @@ import {
   type SearchContext,
   type SearchEntry,
 } from './searchEntry';
-import { splitSearchWords } from './searchText';
+import { buildSpacedSpellings, splitSearchWords } from './searchText';
 import { SortedEntries } from './sortedEntries';
 import type { SearchTerm } from './spanRanker';
 import { Vocabulary } from './vocabulary';
@@ -108,7 +108,10 @@ export class SearchIndex {
     const exactResults = findResults(exactTerms, false);
     if (exactResults.totalCount > 0) return exactResults;
 
-    const typoTerms = words.map((word) => this.vocabulary.listSpellings(word));
+    const spacedSpellings = buildSpacedSpellings(query);
+    const typoTerms = words.map((word) =>
+      this.vocabulary.listSpellings(word).concat(spacedSpellings.get(word) ?? []),
+    );
     const hasCorrection = typoTerms.some((spellings) => spellings.length > 1);
     return hasCorrection ? findResults(typoTerms, true) : NO_RESULTS;
   }

@@ -6,6 +6,7 @@ const IGNORED_CHARACTERS = /[\p{P}\p{Sm}\p{Sc}\p{Sk}\p{Cf}]/gu;
 const OPTIONAL_MARKS = /[\u0653-\u0655\ufe0e\ufe0f\u0640ʻʼ]/g;
 /** Selects the few characters on which the slower Unicode pattern has to run. */
 const NON_ALPHANUMERIC_RUNS = /[^a-z0-9 ]+/g;
+const HYPHENATED_WORDS = /[^\s-]+(?:-[^\s-]+)+/g;
 
 function normalizeRun(run: string): string {
   return run
@@ -23,4 +24,13 @@ export function normalizeSearchText(text: string): string {
 
 export function splitSearchWords(text: string): string[] {
   return normalizeSearchText(text).split(' ').filter(Boolean);
+}
+
+/** For the query "T-shirt", maps the search word "tshirt" to "t shirt". */
+export function buildSpacedSpellings(query: string): Map<string, string> {
+  return new Map(
+    query
+      .match(HYPHENATED_WORDS)
+      ?.map((word) => [normalizeSearchText(word), normalizeSearchText(word.replaceAll('-', ' '))]),
+  );
 }

@@ -61,6 +61,10 @@ describe('matching', () => {
     });
   });
 
+  test('a hyphenated query finds the spelling with a space', () => {
+    expect(searchNames(buildItems('T shirt', 'Shirt'), { query: 't-shirt' })).toEqual(['T shirt']);
+  });
+
   test.each([
     ['hammre', 'Hammer'],
     ['hamer', 'Hammer'],
