@@ -26,7 +26,7 @@ export async function seedTestLogins(server: DevServer): Promise<void> {
 }
 
 /** Pushes a copy of the sample unit to the session's account, and enables history on a paid plan. */
-export async function seedSampleUnit(server: DevServer, session: Session): Promise<void> {
+async function seedSampleUnit(server: DevServer, session: Session): Promise<void> {
   const { accessToken, user } = session;
   const batch: Schemas['PushRequest'] = {
     batchId: randomUUID(),

@@ -24,7 +24,7 @@ export interface ServerProcess extends StartupReport {
 let buildResult: Promise<void> | undefined;
 
 /** Builds server/dev, at most once in this process. */
-export function buildDevServer(): Promise<void> {
+function buildDevServer(): Promise<void> {
   buildResult ??= runGoBuild();
   return buildResult;
 }

@@ -71,7 +71,7 @@ export function checkUnitSide(lengthFt: number): FieldProblem | undefined {
   return checkNumber(lengthFt, LIMITS.minUnitSideFt, LIMITS.maxUnitSideFt);
 }
 
-export function checkGrid(gridFt: number): FieldProblem | undefined {
+function checkGrid(gridFt: number): FieldProblem | undefined {
   return checkNumber(gridFt, LIMITS.minGridFt, LIMITS.maxGridFt);
 }
 

@@ -3,7 +3,7 @@ import { forEachInChunks } from '@/core/scheduling';
 import { StorageError, type KeyValueStorage } from './keyValueStorage';
 import type { RecordEntry } from './recordEntry';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Keeps any commit within one `setMany` of fewer than 999 SQL variables, older Android's limit. */
 export const BUCKET_COUNT = 256;
