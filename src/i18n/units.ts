@@ -10,6 +10,7 @@ export const unitsText = {
   emptyTitle: 'Create your first unit.',
   emptyMessage: 'A storage unit, garage, attic or closet. Map it once, then find anything in it.',
   import: 'Import from a file',
+  firstSync: 'Getting your inventory… Units from your other devices will appear here.',
   recentlyAdded: 'Recently added',
   summary: (size: string, itemCount: number) => `${size} · ${formatCount(itemCount, 'item')}`,
   noAreas: 'No areas yet',

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
@@ -7,8 +8,9 @@ import type { ReactElement } from 'react';
 
 import { useInventory } from '@/hooks/useInventory';
 import { useRepositories } from '@/hooks/useRepositories';
+import { useSyncState } from '@/hooks/useSyncState';
 import { unitsText } from '@/i18n/units';
-import { Button, EmptyState, IconButton, Screen } from '@/ui/components';
+import { Banner, Button, EmptyState, IconButton, Screen } from '@/ui/components';
 import { routes } from '@/ui/navigation/routes';
 import { InvitationList } from '@/ui/sharing/InvitationList';
 import { SyncStatusChip } from '@/ui/sync/SyncStatusChip';
@@ -45,6 +47,7 @@ export function UnitsScreen(): ReactElement {
       }
     >
       <InvitationList />
+      {units.length === 0 && <FirstSyncBanner />}
       {units.length === 0 ? (
         <EmptyState
           icon={Warehouse}
@@ -70,4 +73,11 @@ export function UnitsScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+/** Until the first sync ends, the account may have units that this device does not list. */
+function FirstSyncBanner(): ReactElement | null {
+  const syncState = useSyncState();
+  const isFirstSync = syncState?.status === 'syncing' && syncState.lastSyncAt === undefined;
+  return isFirstSync ? <Banner icon={CloudDownload} message={unitsText.firstSync} /> : null;
 }

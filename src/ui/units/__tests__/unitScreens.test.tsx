@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { buildGrant } from '@/testing/createTestRepositories';
+import { createTestServices } from '@/testing/createTestServices';
 import { measureMap } from '@/testing/mapActions';
+import { createOfflineApi } from '@/testing/offlineApi';
 import { buildArea, buildItem, buildUnit } from '@/testing/recordBuilders';
 import { renderApp } from '@/testing/renderApp';
 import { enterText, failNextWrite, pressButton, pressControl } from '@/testing/screenActions';
@@ -22,6 +24,15 @@ describe('Units list', () => {
     await pressButton('Import from a file');
 
     expect(screen).toHavePathname('/import');
+  });
+
+  test('says that units may arrive during the first sync', async () => {
+    const neverResolve = () => new Promise<never>(() => {});
+    const api = createOfflineApi({ getAccount: neverResolve, pullChanges: neverResolve });
+
+    await renderApp({ signedIn: true, services: createTestServices(api) });
+
+    expect(await screen.findByText(/^Getting your inventory…/)).toBeOnTheScreen();
   });
 
   test('shows the size, item count and floor use of a unit', async () => {
