@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePhotoUri } from '@/hooks/usePhotoUri';
@@ -17,7 +17,8 @@ interface PhotoThumbnailProps {
   placeholderIcon?: IconComponent;
 }
 
-export function PhotoThumbnail({
+/** Memoized because every mounted row reads its photo again after each commit. */
+export const PhotoThumbnail = memo(function PhotoThumbnail({
   photoId,
   size = 56,
   placeholderIcon = ImageIcon,
@@ -36,4 +37,4 @@ export function PhotoThumbnail({
       )}
     </PhotoFrame>
   );
-}
+});

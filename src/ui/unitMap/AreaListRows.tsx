@@ -111,8 +111,6 @@ export function ContainerListRow({
 
 /** The highlighted row repeats its location, because the rows that hold it may be out of view. */
 export function ItemListRow({ row, isHighlighted, selection }: RowProps<ItemRow>): ReactElement {
-  const inventory = useInventory();
-  const location = isHighlighted && inventory.getLocation(row.record.id);
   return (
     <RecordRow
       record={row.record}
@@ -121,9 +119,14 @@ export function ItemListRow({ row, isHighlighted, selection }: RowProps<ItemRow>
       isHighlighted={isHighlighted}
       style={[styles.item, row.isInContainer ? styles.grandchild : styles.child]}
     >
-      {location && <DirectionsText location={location} />}
+      {isHighlighted && <ItemDirections itemId={row.record.id} />}
     </RecordRow>
   );
+}
+
+function ItemDirections({ itemId }: { itemId: string }): ReactElement | null {
+  const location = useInventory().getLocation(itemId);
+  return location ? <DirectionsText location={location} /> : null;
 }
 
 const styles = StyleSheet.create({

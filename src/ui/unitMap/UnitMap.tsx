@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Unit } from '@/core/records';
-import { useInventory } from '@/hooks/useInventory';
+import type { Area, Unit } from '@/core/records';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { summarizeAreaContents } from '@/i18n/map';
 import { LayoutProblemBanner } from '@/ui/map/LayoutProblemBanner';
@@ -13,9 +12,14 @@ import { routes } from '@/ui/navigation/routes';
 
 import type { AreaListState } from './useAreaList';
 
-export function UnitMap({ unit, list }: { unit: Unit; list: AreaListState }): ReactElement {
+interface UnitMapProps {
+  unit: Unit;
+  areas: readonly Area[];
+  list: AreaListState;
+}
+
+export function UnitMap({ unit, areas, list }: UnitMapProps): ReactElement {
   const { canEdit } = useUnitAccess(unit.id);
-  const areas = useInventory().listChildren(unit.id, 'area');
   const invalidAreaIds = useInvalidAreaIds(unit, areas);
   const mapViewport = useMapViewport(unit, list.focusedBounds);
   // The list's counts follow the tag filter, so the map shows where a tag's items are.

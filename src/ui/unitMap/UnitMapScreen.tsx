@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 
+import type { Inventory } from '@/core/inventory';
 import type { Unit } from '@/core/records';
-import { useInventory } from '@/hooks/useInventory';
+import { useInventoryWhileFocused } from '@/hooks/useInventoryWhileFocused';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { mapText, unitMapText } from '@/i18n/map';
 import { IconButton, Screen } from '@/ui/components';
@@ -31,13 +32,26 @@ interface UnitMapScreenProps {
 }
 
 export function UnitMapScreen({ unitId, highlightId = unitId }: UnitMapScreenProps): ReactElement {
-  const unit = useInventory().getRecordOfType('unit', unitId);
+  const inventory = useInventoryWhileFocused();
+  const unit = inventory.getRecordOfType('unit', unitId);
   if (!unit) return <MissingRecordScreen />;
-  return <UnitBrowser key={highlightId} unit={unit} highlightId={highlightId} />;
+  return (
+    <UnitBrowser key={highlightId} inventory={inventory} unit={unit} highlightId={highlightId} />
+  );
 }
 
-function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string }): ReactElement {
-  const inventory = useInventory();
+interface UnitBrowserProps {
+  inventory: Inventory;
+  unit: Unit;
+  highlightId: string;
+}
+
+/** Memoized so that a save on a screen that covers it renders neither the map nor the list. */
+const UnitBrowser = memo(function UnitBrowser({
+  inventory,
+  unit,
+  highlightId,
+}: UnitBrowserProps): ReactElement {
   const isWide = useIsWideLayout();
   const { canEdit } = useUnitAccess(unit.id);
   const selection = useSelection();
@@ -51,7 +65,7 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
     [inventory, unit.id, isFilterOpen],
   );
   const tagFilter = useTagFilter(filterableItems);
-  const list = useAreaList(unit, highlightId, tagFilter.selectedTag);
+  const list = useAreaList(inventory, unit, highlightId, tagFilter.selectedTag);
 
   // A filtered container also holds items without the tag, so "Select all" leaves it out.
   const listSelectableIds = (): string[] =>
@@ -65,7 +79,7 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
   }
 
   const isMapEmpty = inventory.getTotals(unit.id).areaCount === 0;
-  const map = <UnitMap unit={unit} list={list} />;
+  const map = <UnitMap unit={unit} areas={inventory.listChildren(unit.id, 'area')} list={list} />;
   const areaList = (
     <>
       {isFilterOpen && <TagFilterBar {...tagFilter} onClose={() => setIsFilterOpen(false)} />}
@@ -126,4 +140,4 @@ function UnitBrowser({ unit, highlightId }: { unit: Unit; highlightId: string })
       )}
     </Screen>
   );
-}
+});

@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { buildAreaList, type AreaListRow, type ContainerRow, type GroupRow } from '@/core/areaList';
 import type { Inventory } from '@/core/inventory';
 import type { Bounds, RecordLocation, Unit } from '@/core/records';
-import { useInventory } from '@/hooks/useInventory';
 
 export interface AreaListState {
   rows: AreaListRow[];
@@ -35,11 +34,11 @@ function getRowId(inventory: Inventory, recordId: string): string {
 
 /** Keeps the map and the list on the same record. Rows start expanded while a `tag` filters. */
 export function useAreaList(
+  inventory: Inventory,
   unit: Unit,
   highlightId: string,
   tag: string | undefined,
 ): AreaListState {
-  const inventory = useInventory();
   const [activeId, setActiveId] = useState(() => getRowId(inventory, highlightId));
   const location = inventory.getLocation(activeId);
   const activeLocation = location?.unit.id === unit.id ? location : { unit };

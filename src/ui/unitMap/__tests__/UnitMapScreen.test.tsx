@@ -5,7 +5,7 @@ import { measureMap, performMapGesture } from '@/testing/mapActions';
 import { buildPhoto } from '@/testing/recordBuilders';
 import { renderApp } from '@/testing/renderApp';
 import { buildSampleInventory } from '@/testing/sampleInventory';
-import { pressButton, pressControl } from '@/testing/screenActions';
+import { enterText, pressButton, pressControl } from '@/testing/screenActions';
 
 const sample = buildSampleInventory();
 const { unit, camping, campingBox, lantern } = sample;
@@ -81,6 +81,17 @@ test('adds an item to the selected area', async () => {
   await pressButton('Add item');
 
   expect(screen).toHavePathnameWithParams(`/item/new?parentId=${camping.id}`);
+});
+
+test('lists an item that was added while the map was covered', async () => {
+  await openMap(camping);
+
+  await pressButton('Add item');
+  await enterText('Name', 'Camp stove');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Camp stove' })).toBeOnTheScreen();
+  expect(getCampingArea()).toHaveAccessibleName('Camping, 6 items');
 });
 
 test('opens one form for a double tap on Add item', async () => {
