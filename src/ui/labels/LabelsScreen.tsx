@@ -16,6 +16,7 @@ import { PAPER_SIZES } from '@/core/paperSizes';
 import type { ReportProgress } from '@/core/progress';
 import { useInventory } from '@/hooks/useInventory';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useRepositories } from '@/hooks/useRepositories';
 import { useUnitAccess } from '@/hooks/useUnitAccess';
 import { bulkContainersText } from '@/i18n/bulk';
 import { labelsText } from '@/i18n/labels';
@@ -34,6 +35,7 @@ import { showError } from '@/ui/feedback';
 import { routes } from '@/ui/navigation/routes';
 import { PrintBar } from '@/ui/printing/PrintBar';
 import { useRegionalPaperName } from '@/ui/printing/useRegionalPaperName';
+import { ViewOnlyScreen } from '@/ui/records';
 
 import { PagePager } from './PagePager';
 import { PrinterOffsetRow } from './PrinterOffsetRow';
@@ -42,6 +44,7 @@ import { SheetFormatRow } from './SheetFormatRow';
 /** `recordIds` names units, areas or containers. */
 export function LabelsScreen({ recordIds }: { recordIds: readonly string[] }): ReactElement {
   const inventory = useInventory();
+  const { access } = useRepositories();
   const { labelSheetFormatId, printerOffsetMm, savePreferences } = usePreferences();
   const defaultFormatId = DEFAULT_SHEET_FORMAT_IDS[useRegionalPaperName()];
   const [skippedCount, setSkippedCount] = useState(0);
@@ -50,6 +53,7 @@ export function LabelsScreen({ recordIds }: { recordIds: readonly string[] }): R
     [inventory, recordIds],
   );
   if (containers.length === 0) return <NoContainersScreen parentId={recordIds[0] ?? ''} />;
+  if (!containers.every(({ id }) => access.canEdit(id))) return <ViewOnlyScreen />;
 
   const formatId = SHEET_FORMAT_IDS.find((id) => id === labelSheetFormatId) ?? defaultFormatId;
   const format = SHEET_FORMATS[formatId];

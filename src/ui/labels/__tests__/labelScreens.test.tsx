@@ -101,3 +101,14 @@ describe('QR card', () => {
     expect(screen.queryByRole('button', { name: /Print|Share/ })).toBeNull();
   });
 });
+
+test('a viewer who opens the label sheet by link cannot print', async () => {
+  await renderApp({
+    route: `/labels?recordIds=${unit.id}`,
+    records,
+    grants: [buildGrant(unit.id)],
+  });
+
+  expect(await screen.findByText('View only')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Print|Share/ })).toBeNull();
+});
