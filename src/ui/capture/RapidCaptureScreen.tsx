@@ -38,7 +38,7 @@ function RapidCaptureCamera({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handleScan(resolution: LabelResolution): void {
-    // The things being photographed carry QR codes of their own.
+    // Photographed items can carry QR codes of their own.
     if (resolution.status === 'foreign_code') return;
     if (resolution.status !== 'found') {
       feedback.reportLabelProblem(resolution);

@@ -56,7 +56,10 @@ export function ExportScreen({ initialUnitId }: ExportScreenProps): ReactElement
           icon={Share}
           title={exportText.emptyTitle}
           message={exportText.emptyMessage}
-          action={{ label: exportText.createUnit, onPress: () => router.push(routes.newUnit()) }}
+          action={{
+            label: exportText.createUnit,
+            onPress: () => router.navigate(routes.newUnit()),
+          }}
         />
       </Screen>
     );

@@ -29,7 +29,7 @@ export function ResultStep({ format, records }: ResultStepProps): ReactElement {
       {needsLabels && (
         <Button
           label={importResultText.printLabels}
-          onPress={() => router.push(routes.labels(containerIds))}
+          onPress={() => router.navigate(routes.labels(containerIds))}
         />
       )}
     </BottomBar>
