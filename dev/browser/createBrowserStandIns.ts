@@ -60,6 +60,7 @@ function createFileUploader(fileStore: BrowserFileStore): FileUploader {
 
 /** expo-camera would otherwise load its QR decoder from a CDN. */
 function configureQrDecoder(): void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves it as an asset.
   const decoderUri = Asset.fromModule(require('zxing-wasm/reader/zxing_reader.wasm')).uri;
   prepareZXingModule({ overrides: { locateFile: () => decoderUri } });
 }

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 import { test as base, type BrowserContext, type Page } from '@playwright/test';
 
 import type { DevServer } from '../../dev/server/DevServer';
