@@ -78,7 +78,7 @@ const ROWS: [name: string, routeFile: string, expectedText: string, open: Offlin
   ['Resize preview', 'unit/[id]/edit', 'Resize preview', openSample(`${unitRoute}/edit`, (page) => page.getByText('10 × 10').click(), createPressStep('Save'))],
   ['Unit map', 'unit/[id]/index', 'Camping lantern', openSample(`${unitRoute}?highlightId=${lantern.id}`)],
   ['Unit menu', 'unit/[id]/index', 'Print labels', openSample(unitRoute, createPressStep('More actions'))],
-  ['Edit layout', 'unit/[id]/layout', 'snaps to', openSample(`${unitRoute}/layout?areaId=${camping.id}`)],
+  ['Edit layout', 'unit/[id]/layout', 'snaps to', openSample(`${unitRoute}/layout?areaId=${camping.id}`, createPressStep('Apply'))],
   ['New area', 'unit/[id]/layout', 'From the left', openSample(`${unitRoute}/layout?action=add`)],
   ['Scan to place', 'area/[id]/scan', 'still unplaced', openSample(`/area/${camping.id}/scan`)],
   ['Report', 'unit/[id]/report', 'Share PDF', openSample(`${unitRoute}/report`)],
