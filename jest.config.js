@@ -35,6 +35,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a file loads every route, and transforms them on a cold cache.
   testTimeout: 180_000,
+  // Each screen test file leaves about 150 MB in its worker until a full garbage collection.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,
