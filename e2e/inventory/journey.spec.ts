@@ -1,6 +1,6 @@
 import { createSidewaysPhoto, expect, openApp, pickFiles, test } from '../support';
 import { getButton } from '../support/controls';
-import { dragAndDrop, getMapArea, measureElement, submitForm } from '../support/map';
+import { dragAndDrop, getMapArea, measureElement, submitForm, tapMapArea } from '../support/map';
 
 async function dragCampingToRightWall(page) {
   const { center, width } = await measureElement(getMapArea(page, 'Camping'));
@@ -38,7 +38,7 @@ for (const [method, positionCamping] of [
     });
 
     await test.step('label a box', async () => {
-      await getMapArea(page, 'Camping').click();
+      await tapMapArea(page, 'Camping');
       await expect(getMapArea(page, 'Camping')).toBeChecked();
       await getButton(page, 'Add container').click();
       await submitForm(page, { 'Label ID': 'B-14' });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Point } from '@/core/layout/floor';
 
@@ -10,6 +10,25 @@ export function getMapAreas(page: Page) {
 
 export function getMapArea(page: Page, name: string) {
   return getMapAreas(page).and(page.getByLabel(new RegExp(`^${name},`)));
+}
+
+/**
+ * Waits until the area is stationary and uncovered. While the sheet still covers it, `click` would
+ * scroll the map's clipped container, which no user can do.
+ */
+export async function tapMapArea(page: Page, name: string) {
+  const area = getMapArea(page, name);
+  const isTappable = () =>
+    area.evaluate(async (element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      await new Promise((resolve) => setTimeout(resolve, 250));
+      const current = element.getBoundingClientRect();
+      const hitElement = document.elementFromPoint(x + width / 2, y + height / 2);
+      return current.x === x && current.y === y && element.contains(hitElement);
+    });
+  await expect.poll(isTappable).toBe(true);
+  const { x, y, width, height } = (await area.boundingBox())!;
+  await page.mouse.click(x + width / 2, y + height / 2);
 }
 
 /** Waits for the element to stop moving, then returns its rectangle. */
